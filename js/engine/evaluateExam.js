@@ -1,0 +1,70 @@
+import {evaluateCategory, listViolations} from './evaluateCategory';
+import {createExam} from './exam';
+import {listModifierSentences} from './formatImpression';
+import {isTieBroken, rankFindings} from './rankFindings';
+import {joinSentences} from './sentences';
+import {createValueReader} from './valueReader';
+
+function listSoleFindingViolations(system, evaluation) {
+  return listViolations(system.findings.constraints, createValueReader(system, evaluation.values));
+}
+
+/** Returns one evaluation per finding, each with the finding's 1-based `number`. */
+function evaluateFindings(system, {examInputs, findingInputs}) {
+  return findingInputs.map((inputs, index) => {
+    const finding = {...evaluateCategory(system, {...inputs, ...examInputs}), number: index + 1};
+    const errors = findingInputs.length > 1 ? listSoleFindingViolations(system, finding) : [];
+    return errors.length > 0 ? {...finding, status: 'invalid', errors, category: undefined} : finding;
+  });
+}
+
+function buildOverallResult(system, rankedFindings) {
+  const {nextStepSource, alwaysNextStepFor, indexCategoryCodes} = system.findings.overall;
+  const [topFinding] = rankedFindings;
+  const {categoryCode} = topFinding.category;
+  const topFindings = rankedFindings.filter(finding => finding.category.categoryCode === categoryCode);
+  const nextStepFindings = [
+    ...(nextStepSource === 'topCategory' ? topFindings : [topFinding]),
+    ...rankedFindings.filter(finding => alwaysNextStepFor.includes(finding.category.categoryCode)),
+  ];
+  const nextStep = joinSentences([
+    ...nextStepFindings.map(finding => finding.category.ruleNextStep),
+    ...rankedFindings.flatMap(finding => listModifierSentences(finding.modifiers)),
+  ]);
+  const hasIndexFinding =
+    indexCategoryCodes.includes(categoryCode) &&
+    topFindings.slice(1).every(finding => isTieBroken(system, topFinding, finding));
+  // Within a category, the rules with a cautionary label or risk line have the lower priority numbers.
+  const [labelFinding] = [...topFindings].sort((first, second) => first.rule.priority - second.rule.priority);
+  return {
+    ...labelFinding,
+    category: {...labelFinding.category, nextStep},
+    indexFindingNumber: hasIndexFinding ? topFinding.number : undefined,
+  };
+}
+
+/**
+ * Evaluates every finding of `exam`. Returns `{findings, blockingFinding}` while a finding has no reportable category,
+ * and otherwise `{findings, rankedFindings, overall}`. `overall` exists where the guideline has an exam category.
+ */
+export function evaluateExam(system, exam) {
+  const findings = evaluateFindings(system, exam);
+  const blockingFinding = findings.find(finding => !finding.category?.isReportable);
+  if (blockingFinding) {
+    return {findings, blockingFinding};
+  }
+  const rankedFindings = rankFindings(system, findings);
+  const hasOverallResult = findings.length > 1 && system.findings.overall;
+  return {findings, rankedFindings, overall: hasOverallResult ? buildOverallResult(system, rankedFindings) : undefined};
+}
+
+/** Returns `exam` without hidden values. An exam input stays while at least one finding shows it. */
+export function clearHiddenValues(system, exam) {
+  const inputRecords = evaluateFindings(system, exam).map(finding => finding.inputs);
+  return createExam(system, inputRecords);
+}
+
+/** Returns false when the system has one result per exam, or when one of `findings` must stand alone. */
+export function allowsSeveralFindings(system, findings) {
+  return Boolean(system.findings) && findings.every(finding => listSoleFindingViolations(system, finding).length === 0);
+}
