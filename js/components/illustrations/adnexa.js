@@ -1,39 +1,30 @@
 import {Circle, Path} from 'react-native-svg';
-import {createRoundedContour} from './geometry';
 import {PALETTE} from './palette';
 import {Background, Stroke} from './shapes';
-import {AcousticEnhancement, AcousticShadow, Speckle, SpeckledBackground, SpeckledEllipse} from './ultrasoundShapes';
+import {AcousticEnhancement, AcousticShadow, Sonogram, Speckle, SpeckledEllipse} from './ultrasoundShapes';
 
 const TISSUE_FILL = PALETTE.gray200;
+// Hypoechoic, because a hyperechoic lesion with a shadow depicts a dermoid cyst.
+const SOLID_LESION_FILL = PALETTE.gray600;
 const CYST_RADIUS = 24;
 const CYST = {cx: 40, cy: 30, rx: CYST_RADIUS, ry: CYST_RADIUS};
 const SOLID_LESION = {cx: 40, cy: 27, rx: 23, ry: 18};
-const IRREGULAR_SOLID_PATH = createRoundedContour(
-  SOLID_LESION,
-  [1.3, 0.8, 1.25, 1.15, 0.75, 1.3, 1.1, 0.75, 1.3, 1.1, 0.75, 1.3, 0.8, 1.15, 1.25, 0.75, 1.1],
-);
+const IRREGULAR_SOLID_PATH =
+  'M17 29C12 22 20 15 27 17C27 8 39 5 43 13Q49 7 54 12Q57 15 55 19C66 17 69 29 60 33C64 42 53 47 47 41Q43 50 35 45Q32 43 32 40C23 46 14 39 20 33Z';
 
 // Mural shapes are drawn on the bottom of the cyst wall, and MuralShapes rotates them along it.
 const PAPILLARY_PROJECTION_PATH =
   'M37 54Q38 50 36 47C33 44 35 40 38 41C39 38 43 39 43 41.5C47 42 46 46 44 47.5Q42 50 43 54Z';
+const SOLID_COMPONENT_PATH = 'M22 45.9C28 47 28 39 35 38Q39 35 44 37.5C52 38 52 47 58 45.9A24 24 0 0 1 22 45.9Z';
 const WALL_THICKENING_PATH = 'M31 52.2Q33 48 36 51.5Q39 48 41.5 51.5Q45 48.5 48 52.6Q40 56 31 52.2Z';
-
-function Pelvis({children}) {
-  return (
-    <>
-      <SpeckledBackground fill={PALETTE.gray500} />
-      {children}
-    </>
-  );
-}
 
 function Cyst({children}) {
   return (
-    <Pelvis>
+    <Sonogram>
       <AcousticEnhancement ellipse={CYST} />
       <Circle cx={CYST.cx} cy={CYST.cy} r={CYST_RADIUS} fill={PALETTE.black} stroke={TISSUE_FILL} strokeWidth={1.5} />
       {children}
-    </Pelvis>
+    </Sonogram>
   );
 }
 
@@ -91,8 +82,7 @@ export const ADNEXAL_ILLUSTRATIONS = {
     description: 'An adnexal cyst with a broad-based solid component along its wall.',
     Drawing: () => (
       <Cyst>
-        <Path d="M19.2 42C28 44 30 35 41 35S54 41 61.8 40A24 24 0 0 1 19.2 42Z" fill={TISSUE_FILL} />
-        <Speckle ellipse={{cx: 41, cy: 45, rx: 16, ry: 9}} />
+        <MuralShapes d={SOLID_COMPONENT_PATH} anglesDegrees={[-70]} />
       </Cyst>
     ),
   },
@@ -115,27 +105,27 @@ export const ADNEXAL_ILLUSTRATIONS = {
   adnexalSmoothSolid: {
     description: 'Ultrasound of a solid adnexal lesion with a smooth outer contour and no shadow.',
     Drawing: () => (
-      <Pelvis>
-        <SpeckledEllipse ellipse={SOLID_LESION} fill={TISSUE_FILL} />
-      </Pelvis>
+      <Sonogram>
+        <SpeckledEllipse ellipse={SOLID_LESION} fill={SOLID_LESION_FILL} />
+      </Sonogram>
     ),
   },
   adnexalIrregularSolid: {
     description: 'Ultrasound of a solid adnexal lesion with an uneven, lobulated outer contour.',
     Drawing: () => (
-      <Pelvis>
-        <Path d={IRREGULAR_SOLID_PATH} fill={TISSUE_FILL} />
+      <Sonogram>
+        <Path d={IRREGULAR_SOLID_PATH} fill={SOLID_LESION_FILL} />
         <Speckle ellipse={SOLID_LESION} />
-      </Pelvis>
+      </Sonogram>
     ),
   },
   adnexalShadowing: {
     description: 'Ultrasound of a smooth solid adnexal lesion with a broad acoustic shadow behind it.',
     Drawing: () => (
-      <Pelvis>
+      <Sonogram>
         <AcousticShadow ellipse={SOLID_LESION} />
-        <SpeckledEllipse ellipse={SOLID_LESION} fill={TISSUE_FILL} />
-      </Pelvis>
+        <SpeckledEllipse ellipse={SOLID_LESION} fill={SOLID_LESION_FILL} />
+      </Sonogram>
     ),
   },
   adnexalLowRiskCurve: {

@@ -32,14 +32,14 @@ function Metaphysis({children}) {
   );
 }
 
-/** `children` are painted behind the shaft, whose periosteal surface is at x = 50. */
+/** `children` are painted behind the shaft, whose right periosteal surface is at x = 50 at mid-height. */
 function Diaphysis({children}) {
   return (
     <>
       <Background fill={SOFT_TISSUE_FILL} />
       {children}
-      <Path d="M11 0Q16 30 11 60H50V0Z" fill={CORTEX_FILL} />
-      <Path d="M16 0Q23 30 16 60H45Q43 30 45 0Z" fill={MEDULLA_FILL} />
+      <Path d="M11 0Q17 30 11 60H53Q47 30 53 0Z" fill={CORTEX_FILL} />
+      <Path d="M15 0Q24 30 15 60H49Q40 30 49 0Z" fill={MEDULLA_FILL} />
       <Ellipse cx={34.5} cy={30} rx={9} ry={14} fill={LESION_FILL} />
     </>
   );
@@ -81,7 +81,7 @@ export const BONE_ILLUSTRATIONS = {
     description: 'Radiograph of a single lytic lesion whose edge fades into the surrounding bone.',
     Drawing: () => (
       <Metaphysis>
-        <BlurredEllipse ellipse={METAPHYSEAL_LESION} fill={LESION_FILL} blurRadius={5.5} layerOpacity={0.18} />
+        <BlurredEllipse ellipse={METAPHYSEAL_LESION} fill={PALETTE.black} blurRadius={5.5} layerOpacity={0.065} />
       </Metaphysis>
     ),
   },
@@ -89,13 +89,13 @@ export const BONE_ILLUSTRATIONS = {
     description: 'Radiograph of a lytic bone lesion whose margin changes from sharp and sclerotic to ill defined.',
     Drawing: () => (
       <Metaphysis>
+        <Path d="M28 28A12 13.5 0 1 1 52 28Q40 34 28 28Z" fill={LESION_FILL} />
         <BlurredEllipse
-          ellipse={{cx: 40, cy: 35, rx: 9, ry: 15}}
+          ellipse={{cx: 40, cy: 33, rx: 9, ry: 14.5}}
           fill={LESION_FILL}
           blurRadius={5}
           layerOpacity={0.22}
         />
-        <Ellipse cx={40} cy={26} rx={11.5} ry={12} fill={LESION_FILL} />
         <Stroke d="M28 28A12 13.5 0 1 1 52 28" color={PALETTE.white} width={2.6} />
       </Metaphysis>
     ),
@@ -104,7 +104,7 @@ export const BONE_ILLUSTRATIONS = {
     description: 'Radiograph of many small lytic holes scattered through the bone with no clear border.',
     Drawing: () => (
       <Metaphysis>
-        <BlurredEllipse ellipse={METAPHYSEAL_LESION} fill={LESION_FILL} blurRadius={5} layerOpacity={0.03} />
+        <BlurredEllipse ellipse={METAPHYSEAL_LESION} fill={LESION_FILL} blurRadius={5} layerOpacity={0.02} />
         <Dots points={SMALL_LUCENCY_POINTS} diameter={1.8} color={PALETTE.gray600} />
         <Dots points={LARGE_LUCENCY_POINTS} diameter={3.8} color={LESION_FILL} />
       </Metaphysis>
@@ -118,7 +118,7 @@ export const BONE_ILLUSTRATIONS = {
     description: 'Radiograph of smooth, solid, uninterrupted new bone on the cortex beside a lytic lesion.',
     Drawing: () => (
       <Diaphysis>
-        <Path d="M49 3C51 13 59 18 59 30S51 47 49 57Z" fill={PALETTE.gray200} />
+        <Path d="M50 3C53 14 59 18 59 30S53 46 50 57H48V3Z" fill={PALETTE.gray200} />
       </Diaphysis>
     ),
   },
@@ -126,7 +126,7 @@ export const BONE_ILLUSTRATIONS = {
     description: 'Radiograph of sunburst new bone between two Codman triangles beside a lytic lesion.',
     Drawing: () => (
       <Diaphysis>
-        <Path d="M49 1L59 15 49 17ZM49 59L59 45 49 43Z" fill={PALETTE.gray200} />
+        <Path d="M51 1L60 15 49 17ZM51 59L60 45 49 43Z" fill={PALETTE.gray200} />
         <Stroke
           d="M50 22l16-6M50 25l16-3.5M50 28.3l22-2M50 31.7l18 1.5M50 35l20 4.5M50 38l14 5.5"
           color={PALETTE.gray200}

@@ -39,7 +39,7 @@ export const COLON_ILLUSTRATIONS = {
     Drawing: () => (
       <Colon>
         <Path
-          d="M21 51C24 49 23 45.5 28 45.5Q34 45 40 45.7Q46 45 52 45.5C57 45.5 56 49 59 51Z"
+          d="M21 51C24 49 23 46.3 28 46.3Q34 45.8 40 46.5Q46 45.8 52 46.3C57 46.3 56 49 59 51Z"
           fill={SOFT_TISSUE_FILL}
         />
       </Colon>

@@ -4,7 +4,7 @@ import {PALETTE} from './palette';
 import {Background, Dots} from './shapes';
 
 const FAT_FILL = PALETTE.gray800;
-const LUMEN_FILL = PALETTE.gray100;
+const LUMEN_FILL = PALETTE.gray200;
 const PLAQUE_FILL = PALETTE.gray500;
 
 const LUMEN_TOP_Y = 18;

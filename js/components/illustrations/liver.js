@@ -1,7 +1,7 @@
 import {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
-import {createRoundedContour, VIEW_BOX_HEIGHT} from './geometry';
+import {createRoundedContour, distributePoints, VIEW_BOX_HEIGHT} from './geometry';
 import {PALETTE} from './palette';
-import {Background, Stroke} from './shapes';
+import {Background, Dots, Stroke} from './shapes';
 
 const ARTERIAL_PHASE_FILL = PALETTE.gray500;
 const VENOUS_PHASE_FILL = PALETTE.gray400;
@@ -10,22 +10,18 @@ const LIVER_PATH =
 
 // Observations are drawn around the origin, and SinglePhase or Comparison translates them.
 const OBSERVATION = {cx: 0, cy: 0, rx: 14, ry: 14};
-const CORE_PATH = createRoundedContour(OBSERVATION, [0.7, 0.56, 0.76, 0.66, 0.54, 0.76, 0.68, 0.56, 0.74, 0.58, 0.72]);
-
-function Liver({fill}) {
-  return (
-    <>
-      <Background fill={PALETTE.gray800} />
-      <Path d={LIVER_PATH} fill={fill} />
-      <Path d="M57 5Q56 13 58 20Q58 13 59.5 6Z" fill={PALETTE.gray800} />
-    </>
-  );
-}
+const CORE_PATH = createRoundedContour(
+  OBSERVATION,
+  [0.7, 0.72, 0.58, 0.72, 0.68, 0.6, 0.74, 0.7, 0.56, 0.7, 0.72, 0.6, 0.72, 0.64, 0.72, 0.58],
+);
+const TUMOR_ENHANCEMENT_POINTS = distributePoints({cx: 34, cy: 29, rx: 17, ry: 10}, 24);
 
 function SinglePhase({liverFill = ARTERIAL_PHASE_FILL, children}) {
   return (
     <>
-      <Liver fill={liverFill} />
+      <Background fill={PALETTE.gray800} />
+      <Path d={LIVER_PATH} fill={liverFill} />
+      <Path d="M57 5Q56 13 58 20Q58 13 59.5 6Z" fill={PALETTE.gray800} />
       <G transform="translate(31 29) scale(1.1)">{children}</G>
     </>
   );
@@ -139,8 +135,8 @@ export const LIVER_ILLUSTRATIONS = {
     description: 'Two phases in which the periphery of an enhancing observation becomes darker than the liver.',
     Drawing: () => (
       <Comparison
-        earlierObservation={<Ellipse {...OBSERVATION} fill={PALETTE.gray200} />}
-        laterObservation={<TargetoidObservation peripheryFill={PALETTE.gray700} coreFill={PALETTE.gray300} />}
+        earlierObservation={<TargetoidObservation peripheryFill={PALETTE.gray100} coreFill={PALETTE.gray400} />}
+        laterObservation={<TargetoidObservation peripheryFill={PALETTE.gray700} coreFill={PALETTE.gray400} />}
       />
     ),
   },
@@ -167,11 +163,11 @@ export const LIVER_ILLUSTRATIONS = {
     Drawing: () => (
       <SinglePhase>
         <Ellipse {...OBSERVATION} fill={PALETTE.gray300} />
-        <Path d="M-14 0A14 14 0 0 1 0-14Q4-6-2-1Q-8 4-14 0Z" fill={PALETTE.gray100} />
-        <Path d="M0-14A14 14 0 0 1 13.2-4.8Q7 0 1-5Q2-9 0-14Z" fill={PALETTE.gray700} />
-        <Path d="M-14 0Q-8 2-4 0Q1 7-4.8 13.2A14 14 0 0 1-14 0Z" fill={PALETTE.gray600} />
-        <Path d="M12.1 7A14 14 0 0 1 2.4 13.8C0 6 7 2 12.1 7Z" fill={PALETTE.white} />
-        <Path d="M-4 0Q-2-5 2-4Q7-2 4 3Q-2 7-4 0Z" fill={PALETTE.gray800} />
+        <Path d="M-12-3C-12-9-4-14 1-12C4-9 0-7-1-3S-10 2-12-3Z" fill={PALETTE.gray700} />
+        <Path d="M4-11C9-11 13-5 11-3C7-2 2-7 4-11ZM-3 8C0 5 5 8 5 11C2 14-4 13-3 8Z" fill={PALETTE.gray500} />
+        <Path d="M1-4C4-6 6-1 9-1C8 3 3 2 2 5C-2 6-5 4-4 1Q0 0 1-4Z" fill={PALETTE.white} />
+        <Path d="M-12 3C-9 0-4 4-4.5 8C-6 13-12 7-12 3Z" fill={PALETTE.gray100} />
+        <Path d="M5 5Q9 4 11 1C15 2 11 10 8 10Q4 8 5 5Z" fill={PALETTE.gray800} />
       </SinglePhase>
     ),
   },
@@ -179,13 +175,16 @@ export const LIVER_ILLUSTRATIONS = {
     description: 'Enhancing soft tissue that fills and expands a branch of the bright portal vein.',
     Drawing: () => (
       <>
-        <Liver fill={PALETTE.gray500} />
-        <Stroke d="M22 27L15 19M22 28L12 36M46 22L43 11M46 22Q55 22 65 17" color={PALETTE.gray100} width={3} />
-        <Stroke d="M40 34Q45 29 46 22" color={PALETTE.gray100} width={6} />
-        <Stroke d="M50 46Q45 37 39 33" color={PALETTE.gray100} width={10} />
-        <Stroke d="M38 33Q31 28 23 28" color={PALETTE.gray100} width={13} />
-        <Stroke d="M38 33Q31 28 23 28" color={PALETTE.gray600} width={10.5} />
-        <Stroke d="M22 26Q28 25 33 28M25 30.5Q31 31 35 34M36 30.5l4 3" color={PALETTE.gray300} width={0.9} />
+        <Background fill={VENOUS_PHASE_FILL} />
+        <Path
+          d="M80 35C66 33 58 28 57 22Q57 12 65 0H56Q48 10 46 18C36 13 28 15 22 18Q10 14 0 6V14Q8 20 13 28Q8 36 0 41V49Q12 42 22 39C34 45 48 42 56 44Q68 49 80 50Z"
+          fill={PALETTE.gray100}
+        />
+        <Path
+          d="M6 13Q14 17 22 19C30 15 41 16 47 22C54 23 55 29 53 32C57 37 51 42 44 41.5Q31 42 22 38Q14 40 7 43Q3 41 6 38Q12 33 14 28Q11 21 5 17Q3 14 6 13Z"
+          fill={PALETTE.gray600}
+        />
+        <Dots points={TUMOR_ENHANCEMENT_POINTS} diameter={1.6} color={PALETTE.gray300} />
       </>
     ),
   },

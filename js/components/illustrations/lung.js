@@ -6,10 +6,21 @@ import {Background, BlurredEllipse, Stroke} from './shapes';
 const CENTER = {cx: 36, cy: 30};
 const NODULE = {...CENTER, rx: 14, ry: 13.5};
 const CYST = {...CENTER, rx: 17, ry: 15.5};
-const CAVITY_PATH = createRoundedContour({cx: 38, cy: 28, rx: 6, ry: 5}, [1.2, 0.7, 1.2, 0.9, 1.2, 0.7, 1.1, 0.9]);
+const CAVITY_PATH = createRoundedContour(
+  {cx: 38, cy: 28, rx: 6.5, ry: 5.5},
+  [1.1, 1.1, 0.6, 1.1, 1.2, 1, 0.7, 1.1, 1.1, 0.9],
+);
 const SPICULATION_PATH = createAngularContour(
   NODULE,
-  [1.8, 1.3, 1.7, 1.4, 1.8, 1.3, 1.6, 1.8, 1.3, 1.7, 1.4, 1.8, 1.4].flatMap(tipScale => [tipScale, 0.72, 0.72]),
+  [1.8, 1.3, 1.5, 1.9, 1.25, 1.6, 1.4, 1.8, 1.3, 1.9, 1.5].flatMap(tipScale => [
+    tipScale,
+    0.88,
+    0.8,
+    0.84,
+    1.1,
+    0.82,
+    0.88,
+  ]),
 );
 
 function Lung({children}) {
@@ -42,7 +53,7 @@ function Vessels() {
 }
 
 function GroundGlass() {
-  return <BlurredEllipse ellipse={CYST} fill={PALETTE.gray200} blurRadius={2} layerOpacity={0.055} />;
+  return <BlurredEllipse ellipse={CYST} fill={PALETTE.gray200} blurRadius={2} layerOpacity={0.04} />;
 }
 
 function Cyst({wallThickness}) {

@@ -1,18 +1,15 @@
-import {Circle, Path} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 import {PALETTE} from './palette';
-import {Background, Dots} from './shapes';
+import {Background} from './shapes';
 
 // Axial section with the anterior surface at the top. Later zones are painted over earlier ones.
 const ZONE_PATHS = {
   peripheral: 'M21 13C13 19 8 28 9 37C10 49 22 55 32 54Q40 52 48 54C58 55 70 49 71 37C72 28 67 19 59 13Z',
-  central: 'M24 33C25 43 32 48 40 48S55 43 56 33L40 26Z',
-  transition: 'M21 13C16 22 18 35 28 36Q35 37 40 33Q45 37 52 36C62 35 64 22 59 13Z',
-  anteriorStroma: 'M21 13Q29 6 40 6T59 13C52 14 46 17 40 21C34 17 28 14 21 13Z',
+  central: 'M24 33C22 43 31 49 40 46.5C49 49 58 43 56 33L40 26Z',
+  transition: 'M40 14C30 8 20 16 20 26C20 36 31 39 40 35C49 39 60 36 60 26C60 16 50 8 40 14Z',
+  anteriorStroma: 'M21 13Q29 6 40 6T59 13C52 13 47 18.5 40 18.5S28 13 21 13Z',
 };
-const EJACULATORY_DUCT_POINTS = [
-  [37, 41.5],
-  [43, 41.5],
-];
+const URETHRA_PATH = 'M40 24.5Q41.5 28 43.5 30Q40 29 36.5 30Q38.5 28 40 24.5Z';
 
 function ZoneMap({highlightedZone}) {
   return (
@@ -28,9 +25,7 @@ function ZoneMap({highlightedZone}) {
           strokeLinejoin="round"
         />
       ))}
-      <Path d="M40 21V33" stroke={PALETTE.gray800} strokeWidth={1.1} />
-      <Circle cx={40} cy={27} r={2.6} fill={PALETTE.gray800} />
-      <Dots points={EJACULATORY_DUCT_POINTS} diameter={2} color={PALETTE.gray800} />
+      <Path d={URETHRA_PATH} fill={PALETTE.gray800} />
     </>
   );
 }
@@ -45,7 +40,7 @@ export const PROSTATE_ILLUSTRATIONS = {
     Drawing: () => <ZoneMap highlightedZone="transition" />,
   },
   prostateCentralZone: {
-    description: 'Axial map of the prostate highlighting the central zone around the ejaculatory ducts.',
+    description: 'Axial map of the prostate base highlighting the central zone behind the transition zone.',
     Drawing: () => <ZoneMap highlightedZone="central" />,
   },
   prostateAnteriorStroma: {

@@ -1,7 +1,7 @@
 import {Ellipse, Path, Rect} from 'react-native-svg';
 import {createDashesPath, VIEW_BOX_HEIGHT, VIEW_BOX_WIDTH} from './geometry';
 
-const BLUR_LAYER_OFFSETS = [1, 0.75, 0.5, 0.25, 0, -0.25, -0.5, -0.75, -1];
+const BLUR_LAYER_OFFSETS = [1, 0.75, 0.55, 0.38, 0.22, 0.07, -0.07, -0.22, -0.38, -0.53, -0.68, -0.84, -1];
 // Round caps turn a very short segment into a dot, so that any number of dots costs one element.
 const DOT_SEGMENT_LENGTH = 0.01;
 

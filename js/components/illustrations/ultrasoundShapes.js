@@ -15,11 +15,12 @@ function createSpecklePath(ellipse) {
 
 const BACKGROUND_SPECKLE_PATH = createSpecklePath({cx: 40, cy: 30, rx: 52, ry: 45});
 
-export function SpeckledBackground({fill}) {
+export function Sonogram({children}) {
   return (
     <>
-      <Background fill={fill} />
+      <Background fill={PALETTE.gray400} />
       <Stroke d={BACKGROUND_SPECKLE_PATH} color={PALETTE.white} width={0.7} strokeOpacity={0.14} />
+      {children}
     </>
   );
 }
