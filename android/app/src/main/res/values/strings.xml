@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">StratumRads</string>
+    <string name="app_name">Stratum RADS</string>
 </resources>
