@@ -10,6 +10,7 @@ const PURCHASE_ERROR_CODES = {
   USER_CANCELED: 'cancelled',
   SERVICE_UNAVAILABLE: 'unavailable',
   SERVICE_DISCONNECTED: 'unavailable',
+  SERVICE_TIMEOUT: 'unavailable',
   ITEM_UNAVAILABLE: 'unavailable',
   NETWORK_ERROR: 'unavailable',
   FEATURE_NOT_SUPPORTED: 'unavailable',
