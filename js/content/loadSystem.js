@@ -1,5 +1,5 @@
 import {listReferenceErrors} from './listReferenceErrors';
-import {parseContent} from './schemaParts';
+import {parseContent, readText} from './schemaParts';
 import {systemSourceSchema} from './systemSchema';
 
 function indexBy(records, fieldName) {
@@ -48,13 +48,12 @@ function buildSystem(source) {
 }
 
 function buildUnavailableSystem(systemId, source, contentError) {
-  const readText = fieldName => (typeof source.system?.[fieldName] === 'string' ? source.system[fieldName] : '');
   return {
     id: systemId,
-    name: readText('name') || systemId.toUpperCase(),
-    scope: readText('scope'),
-    contentVersion: readText('contentVersion'),
-    iconId: readText('iconId'),
+    name: readText(source.system, 'name') || systemId.toUpperCase(),
+    scope: readText(source.system, 'scope'),
+    contentVersion: readText(source.system, 'contentVersion'),
+    iconId: readText(source.system, 'iconId'),
     sortOrder: Number(source.system?.sortOrder) || Number.MAX_SAFE_INTEGER,
     isAvailable: false,
     contentError,

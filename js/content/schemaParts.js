@@ -23,3 +23,8 @@ export function parseContent(schema, source) {
   }
   return result.output;
 }
+
+/** Returns a text field of a `source` that failed validation, or '' when it has none. */
+export function readText(source, fieldName) {
+  return typeof source?.[fieldName] === 'string' ? source[fieldName] : '';
+}

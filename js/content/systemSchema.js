@@ -48,7 +48,7 @@ const findingsSchema = v.strictObject({
   closingTemplate: v.optional(textSchema, '{nextStep}'),
   overall: v.optional(
     v.strictObject({
-      nextStepSource: v.picklist(['topFinding', 'topCategory']),
+      nextStepSource: v.picklist(['leadFinding', 'topCategory']),
       alwaysNextStepFor: createOptionalListSchema(textSchema),
       indexCategoryCodes: createOptionalListSchema(textSchema),
     }),

@@ -2,7 +2,7 @@ import {evaluateCategory, listViolations} from './evaluateCategory';
 import {createExam} from './exam';
 import {listModifierSentences} from './formatImpression';
 import {isTieBroken, rankFindings} from './rankFindings';
-import {joinSentences} from './sentences';
+import {joinSentences, splitSentences} from './sentences';
 import {createValueReader} from './valueReader';
 
 function listSoleFindingViolations(system, evaluation) {
@@ -23,22 +23,22 @@ function buildOverallResult(system, rankedFindings) {
   const [topFinding] = rankedFindings;
   const {categoryCode} = topFinding.category;
   const topFindings = rankedFindings.filter(finding => finding.category.categoryCode === categoryCode);
+  // Within a category, the rules with a cautionary label, risk line or next step have the lower priority numbers.
+  const [leadFinding] = [...topFindings].sort((first, second) => first.rule.priority - second.rule.priority);
   const nextStepFindings = [
-    ...(nextStepSource === 'topCategory' ? topFindings : [topFinding]),
+    ...(nextStepSource === 'topCategory' ? topFindings : [leadFinding]),
     ...rankedFindings.filter(finding => alwaysNextStepFor.includes(finding.category.categoryCode)),
   ];
   const nextStep = joinSentences([
-    ...nextStepFindings.map(finding => finding.category.ruleNextStep),
+    ...nextStepFindings.flatMap(finding => splitSentences(finding.category.ruleNextStep)),
     ...rankedFindings.flatMap(finding => listModifierSentences(finding.modifiers)),
   ]);
   const hasIndexFinding =
     indexCategoryCodes.includes(categoryCode) &&
     topFindings.slice(1).every(finding => isTieBroken(system, topFinding, finding));
-  // Within a category, the rules with a cautionary label or risk line have the lower priority numbers.
-  const [labelFinding] = [...topFindings].sort((first, second) => first.rule.priority - second.rule.priority);
   return {
-    ...labelFinding,
-    category: {...labelFinding.category, nextStep},
+    ...leadFinding,
+    category: {...leadFinding.category, nextStep},
     indexFindingNumber: hasIndexFinding ? topFinding.number : undefined,
   };
 }

@@ -16,8 +16,9 @@ export function createExam(system, inputRecords) {
   };
 }
 
-export function getExamValue(exam, findingIndex, inputId) {
-  return exam.examInputs[inputId] ?? exam.findingInputs[findingIndex][inputId];
+/** Returns the inputs of one finding together with the exam inputs. */
+export function getFindingInputs(exam, findingIndex) {
+  return {...exam.findingInputs[findingIndex], ...exam.examInputs};
 }
 
 export function setExamValue(system, exam, findingIndex, inputId, value) {

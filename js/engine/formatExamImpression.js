@@ -11,9 +11,14 @@ function buildParagraph(system, template, evaluation, overrides) {
   return {text: formatTemplate(system, template, getValue), nextStep: getValue('nextStep')};
 }
 
-function getFindingNextStep(system, finding, topFinding) {
+/** Returns true when the routine next step of `finding` gives way to that of another of `findings`. */
+export function isNextStepSuperseded(system, finding, findings) {
   const isRoutine = ({category}) => system.findings.routineCategoryCodes.includes(category.categoryCode);
-  if (isRoutine(finding) && !isRoutine(topFinding)) {
+  return findings.length > 1 && isRoutine(finding) && findings.some(other => other.category && !isRoutine(other));
+}
+
+function getFindingNextStep(system, finding, findings) {
+  if (isNextStepSuperseded(system, finding, findings)) {
     return '';
   }
   const findingModifiers = finding.modifiers.filter(modifier => !modifier.isExamLevel);
@@ -33,7 +38,7 @@ function buildFindingParagraph(system, {rankedFindings, overall}, finding) {
   const paragraph = buildParagraph(system, template, finding, {
     findingCount: rankedFindings.length,
     isIndexFinding: finding.number === overall?.indexFindingNumber,
-    nextStep: getFindingNextStep(system, finding, rankedFindings[0]),
+    nextStep: getFindingNextStep(system, finding, rankedFindings),
   });
   return {...paragraph, findingName: formatFindingName(system, finding.number), category: finding.category};
 }

@@ -3,6 +3,10 @@ export function joinSentences(texts) {
   return [...new Set(texts.filter(Boolean))].join(' ');
 }
 
+export function splitSentences(text) {
+  return text.match(/\S.*?(\.(?= [A-Z])|$)/g);
+}
+
 /** Returns "a", "a and b" or "a, b and c". */
 export function joinWithAnd(items) {
   return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;

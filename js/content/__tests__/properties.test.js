@@ -36,7 +36,9 @@ function listTextDefects(text) {
 /** Tries every single change to seeded samples, and continues from each change that reaches another rule. */
 function listUnreachedRuleIds(system) {
   const unreachedRuleIds = new Set(system.rules.map(rule => rule.id));
-  const changes = system.inputs.flatMap(input => listBoundaryValues(system, input).map(value => ({[input.id]: value})));
+  const changes = system.inputs.flatMap(input =>
+    [undefined, ...listBoundaryValues(system, input)].map(value => ({[input.id]: value})),
+  );
   const stack = fc.sample(createAllInputsArbitrary(system), {...PROPERTY_OPTIONS, numRuns: 2000});
   while (unreachedRuleIds.size > 0 && stack.length > 0) {
     const sample = stack.pop();
