@@ -1,0 +1,31 @@
+import {Text} from 'react-native';
+import {useTheme} from '../theme/ThemeProvider';
+import {FONT_FAMILIES, getLineHeight, TYPE_SCALE} from '../theme/typography';
+
+/**
+ * All text of the app. `color` is a palette key. `maxScale` limits the product of the in-app and system scales;
+ * React Native applies the system scale itself.
+ */
+export function AppText({variant = 'body', weight, color = 'onSurface', maxScale, style, ...textProps}) {
+  const {textStyle, maxFontSizeMultiplier} = useTextStyle({variant, weight, color, maxScale});
+  return <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={[textStyle, style]} {...textProps} />;
+}
+
+export function Caption(textProps) {
+  return <AppText variant="caption" color="onSurfaceVariant" {...textProps} />;
+}
+
+export function useTextStyle({variant, weight, color, maxScale = TYPE_SCALE[variant].maxScale}) {
+  const {palette, textScale} = useTheme();
+  const type = TYPE_SCALE[variant];
+  const scale = Math.min(textScale, maxScale);
+  return {
+    maxFontSizeMultiplier: maxScale / scale,
+    textStyle: {
+      color: palette[color],
+      fontFamily: FONT_FAMILIES[weight ?? type.weight],
+      fontSize: type.fontSize * scale,
+      lineHeight: getLineHeight(variant, scale),
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import {StyleSheet, TextInput} from 'react-native';
+import {MIN_TOUCH_SIZE, SPACING} from '../theme/metrics';
+import {useTheme} from '../theme/ThemeProvider';
+import {useTextStyle} from './AppText';
+
+/** An unframed text input that fills its row. */
+export function AppTextInput({variant = 'body', maxScale, ...inputProps}) {
+  const {palette} = useTheme();
+  const {textStyle, maxFontSizeMultiplier} = useTextStyle({variant, maxScale, color: 'onSurface'});
+  // A `lineHeight` misaligns single-line input text on iOS.
+  const {color, fontFamily, fontSize} = textStyle;
+  return (
+    <TextInput
+      autoComplete="off"
+      autoCorrect={false}
+      cursorColor={palette.primary}
+      disableFullscreenUI
+      keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      placeholderTextColor={palette.onSurfaceVariant}
+      style={[styles.input, {color, fontFamily, fontSize}]}
+      {...inputProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.sm,
+    // The enclosing frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

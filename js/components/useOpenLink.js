@@ -1,0 +1,8 @@
+import {Linking} from 'react-native';
+import {useSetSnackbar} from './Snackbar';
+import {strings} from './strings';
+
+export function useOpenLink() {
+  const setSnackbar = useSetSnackbar();
+  return url => Linking.openURL(url).catch(() => setSnackbar({message: strings.linkFailed}));
+}

@@ -1,0 +1,24 @@
+import {useBillingActions} from '../billing/EntitlementProvider';
+import {useSetSnackbar} from './Snackbar';
+import {strings} from './strings';
+
+/** Restore and Manage subscription, with the messages that the Paywall and Settings share. */
+export function useStoreActions() {
+  const billingActions = useBillingActions();
+  const setSnackbar = useSetSnackbar();
+
+  async function restorePurchases() {
+    try {
+      const {active} = await billingActions.restorePurchases();
+      setSnackbar({message: active ? strings.restoreOutcomes.restored : strings.restoreOutcomes.nothingToRestore});
+    } catch (error) {
+      setSnackbar(error.code === 'cancelled' ? null : {message: strings.restoreOutcomes.failed});
+    }
+  }
+
+  function openManagePage() {
+    return billingActions.openManagePage().catch(() => setSnackbar({message: strings.manageFailed}));
+  }
+
+  return {restorePurchases, openManagePage};
+}

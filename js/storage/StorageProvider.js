@@ -1,0 +1,46 @@
+import {createContext, useCallback, useContext, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {clearDatabase} from './database';
+import {openStorage} from './openStorage';
+
+const StorageContext = createContext();
+
+/** Renders `children` once the settings are read, and mounts them anew after all data is deleted. */
+export function StorageProvider({children}) {
+  const [storage, setStorage] = useState();
+
+  const loadStorage = useCallback(async () => {
+    const openedStorage = await openStorage();
+    setStorage(previous => ({...openedStorage, generation: (previous?.generation ?? 0) + 1}));
+  }, []);
+
+  useEffect(() => {
+    loadStorage();
+  }, [loadStorage]);
+
+  useEffect(() => {
+    storage?.worksheets.loadRecords();
+    storage?.attempts.loadRecords();
+  }, [storage]);
+
+  const value = useMemo(
+    () => ({...storage, deleteAllData: () => clearDatabase().then(loadStorage)}),
+    [storage, loadStorage],
+  );
+
+  return (
+    storage && (
+      <StorageContext key={storage.generation} value={value}>
+        {children}
+      </StorageContext>
+    )
+  );
+}
+
+export function useStorage() {
+  return useContext(StorageContext);
+}
+
+/** Returns `{status, records, unreadableCount}` of `useStorage().worksheets` or `useStorage().attempts`. */
+export function useCollectionState(collection) {
+  return useSyncExternalStore(collection.subscribe, collection.getState);
+}
