@@ -1,4 +1,4 @@
-import {systems} from '../../../jest/systems';
+import {systems} from '../../../dev/bundledContent';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 
 describe.each(systems)('$id', system => {

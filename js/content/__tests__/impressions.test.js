@@ -1,4 +1,4 @@
-import {systems} from '../../../jest/systems';
+import {systems} from '../../../dev/bundledContent';
 import {evaluateExam} from '../../engine/evaluateExam';
 import {createExam} from '../../engine/exam';
 import {formatExamImpression} from '../../engine/formatExamImpression';

@@ -1,4 +1,4 @@
-import {systems} from '../../../jest/systems';
+import {systems} from '../../../dev/bundledContent';
 import {PRACTICE_CASE_SOURCES} from '../../../json/practiceCases';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 

@@ -5,7 +5,7 @@ import {
   listBoundaryValues,
   PROPERTY_OPTIONS,
 } from '../../../jest/inputArbitraries';
-import {systems} from '../../../jest/systems';
+import {systems} from '../../../dev/bundledContent';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 import {evaluateExam} from '../../engine/evaluateExam';
 import {createExam} from '../../engine/exam';

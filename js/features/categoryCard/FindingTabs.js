@@ -1,0 +1,89 @@
+import {useRef} from 'react';
+import {ScrollView, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/IconButton';
+import {RiskBadge} from '../../components/RiskBadge';
+import {Touchable} from '../../components/Touchable';
+import {formatFindingName} from '../../engine/formatExamImpression';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
+import {createStylesHook} from '../../theme/ThemeProvider';
+import {MAX_FIXED_TEXT_SCALE} from '../../theme/typography';
+import {strings} from './strings';
+
+function FindingTab({name, category, isSelected, ...touchableProps}) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="tab"
+      aria-label={`${name}, ${category?.displayName ?? strings.incomplete}`}
+      aria-selected={isSelected}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      {...touchableProps}>
+      <AppText weight="medium" color={isSelected ? 'onPrimaryContainer' : 'onSurface'} maxScale={MAX_FIXED_TEXT_SCALE}>
+        {name}
+      </AppText>
+      <RiskBadge text={category?.badgeText} riskLevel={category?.riskLevel} />
+    </Touchable>
+  );
+}
+
+/** `onAdd` is undefined while the exam cannot take another finding. */
+export function FindingTabs({system, findings, activeIndex, onSelect, onAdd}) {
+  const styles = useStyles();
+  const scrollViewRef = useRef(null);
+  const scrollToTab = ({nativeEvent}) =>
+    scrollViewRef.current?.scrollTo({x: Math.max(0, nativeEvent.layout.x - nativeEvent.layout.width / 2)});
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}>
+        <View role="tablist" style={styles.tabs}>
+          {findings.map((finding, index) => {
+            const isSelected = index === activeIndex;
+            return (
+              <FindingTab
+                // A tab mounts again when it is selected, so that its `onLayout` scrolls it into view.
+                key={`${finding.number}:${isSelected}`}
+                name={formatFindingName(system, finding.number)}
+                category={finding.status === 'complete' ? finding.category : undefined}
+                isSelected={isSelected}
+                onLayout={isSelected ? scrollToTab : undefined}
+                onPress={() => onSelect(index)}
+              />
+            );
+          })}
+        </View>
+      </ScrollView>
+      {onAdd && <IconButton icon="plus" label={strings.addFinding(system.findings.noun)} isFilled onPress={onAdd} />}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(palette => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingRight: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  scrollView: {flexGrow: 0},
+  tabs: {flexDirection: 'row', gap: SPACING.sm, paddingLeft: SPACING.lg},
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.md,
+    paddingRight: 5,
+    borderWidth: 1,
+    borderColor: palette.outlineVariant,
+    borderRadius: RADIUS.tile,
+    backgroundColor: palette.surface,
+  },
+  selectedTab: {borderColor: palette.primary, backgroundColor: palette.primaryContainer},
+}));

@@ -1,0 +1,88 @@
+import {evaluateCategory} from '../../../engine/evaluateCategory';
+import {clearHiddenValues} from '../../../engine/evaluateExam';
+import {createExam, EMPTY_EXAM, getFindingInputs, setExamValue} from '../../../engine/exam';
+import {filterInputs, isAnswered} from '../../../engine/inputValues';
+import {parseNumber} from '../../../engine/parseNumber';
+
+/**
+ * A draft is the state of an open card. `edits` has the shape of an exam and holds, per number input, the
+ * `{text, fallbackValue, error, unitChoices}` of text that is being typed or has not been accepted.
+ */
+export function createDraft(systemId) {
+  return {systemId, exam: EMPTY_EXAM, edits: EMPTY_EXAM, activeIndex: 0, hasUnsavedChanges: false, isCopied: false};
+}
+
+export function hasAnswers({exam, edits}) {
+  const records = [exam, edits].flatMap(({examInputs, findingInputs}) => [examInputs, ...findingInputs]);
+  return records.some(record => Object.values(record).some(isAnswered));
+}
+
+function changeDraft(draft, changes) {
+  return {...draft, hasUnsavedChanges: true, isCopied: false, scrollTarget: undefined, ...changes};
+}
+
+function setField(system, draft, inputId, value, edit) {
+  return changeDraft(draft, {
+    exam: setExamValue(system, draft.exam, draft.activeIndex, inputId, value),
+    edits: setExamValue(system, draft.edits, draft.activeIndex, inputId, edit),
+  });
+}
+
+/** Clears hidden values, and keeps only the edits that still need the user's correction. */
+export function endEdits(system, draft) {
+  const editRecords = draft.exam.findingInputs.map((inputs, findingIndex) => {
+    const isVisible = inputId => inputId in evaluateCategory(system, getFindingInputs(draft.exam, findingIndex)).values;
+    return filterInputs(
+      getFindingInputs(draft.edits, findingIndex),
+      (inputId, edit) => (edit?.error || edit?.unitChoices) && isVisible(inputId),
+    );
+  });
+  return {...draft, exam: clearHiddenValues(system, draft.exam), edits: createExam(system, editRecords)};
+}
+
+export function submitAnswer(system, draft, inputId) {
+  return {...endEdits(system, draft), scrollTarget: {answeredInputId: inputId}};
+}
+
+export function setAnswer(system, draft, inputId, value) {
+  const {parentInputId} = system.inputsById.get(inputId);
+  // An entry aid replaces whatever was typed into its parent.
+  const edits = parentInputId ? setExamValue(system, draft.edits, draft.activeIndex, parentInputId) : draft.edits;
+  return submitAnswer(system, setField(system, {...draft, edits}, inputId, value), inputId);
+}
+
+function getFallbackValue(edit, currentValue, text) {
+  if (!edit) {
+    return currentValue;
+  }
+  // In a field that was empty, a number counts as entered once the user starts to replace it.
+  return edit.fallbackValue ?? (text.startsWith(edit.text) ? undefined : currentValue);
+}
+
+/** Typing 999 passes through 9 and 99, so text that is not accepted restores the value from before the edit. */
+export function typeNumber(system, draft, inputId, text) {
+  const edit = getFindingInputs(draft.edits, draft.activeIndex)[inputId];
+  const fallbackValue = getFallbackValue(edit, getFindingInputs(draft.exam, draft.activeIndex)[inputId], text);
+  const {value, error, unitChoices} = parseNumber(system.inputsById.get(inputId), text);
+  const acceptedValue = error || unitChoices ? fallbackValue : value;
+  return setField(system, draft, inputId, acceptedValue, {text, fallbackValue, error, unitChoices});
+}
+
+function changeFindings(draft, changeList, activeIndex) {
+  const changeExam = exam => ({...exam, findingInputs: changeList(exam.findingInputs)});
+  return changeDraft(draft, {exam: changeExam(draft.exam), edits: changeExam(draft.edits), activeIndex});
+}
+
+export function addFinding(system, draft) {
+  return changeFindings(endEdits(system, draft), list => [...list, {}], draft.exam.findingInputs.length);
+}
+
+export function removeFinding(system, draft) {
+  const removeActive = list => list.filter((inputs, index) => index !== draft.activeIndex);
+  return endEdits(system, changeFindings(draft, removeActive, Math.max(0, draft.activeIndex - 1)));
+}
+
+/** With `inputId`, the form also scrolls to that input. */
+export function selectFinding(system, draft, findingIndex, inputId) {
+  return {...endEdits(system, draft), activeIndex: findingIndex, scrollTarget: inputId && {inputId}};
+}

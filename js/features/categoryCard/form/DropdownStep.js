@@ -1,0 +1,91 @@
+import {createContext, useContext} from 'react';
+import {StyleSheet} from 'react-native';
+import {ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme} from 'react-native-paper';
+import {Dropdown} from 'react-native-paper-dropdown';
+import {AppText} from '../../../components/AppText';
+import {Icon} from '../../../components/Icon';
+import {FieldFrame} from '../../../components/TextField';
+import {Touchable} from '../../../components/Touchable';
+import {findOption} from '../../../engine/inputValues';
+import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
+import {strings} from '../strings';
+import {useForm} from './FormContext';
+import {FieldStepFrame} from './StepFrame';
+
+const UNSET_OPTION = {value: '', label: strings.notSet};
+
+// Dropdown passes no accessibility props to its anchor.
+const AnchorLabelContext = createContext();
+
+function DropdownAnchor(touchableProps) {
+  return <Touchable aria-label={useContext(AnchorLabelContext)} {...touchableProps} />;
+}
+
+function DropdownInput({selectedLabel, error}) {
+  return (
+    <FieldFrame hasError={error}>
+      <AppText color={selectedLabel === UNSET_OPTION.label ? 'onSurfaceVariant' : 'onSurface'} style={styles.label}>
+        {selectedLabel}
+      </AppText>
+      <Icon name="chevron-down" size={20} color="onSurfaceVariant" />
+    </FieldFrame>
+  );
+}
+
+function DropdownItem({option, value, onSelect, toggleMenu}) {
+  const isSelected = option.value === value;
+
+  function selectOption() {
+    onSelect(option.value);
+    toggleMenu();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-label={option.label}
+      aria-checked={isSelected}
+      onPress={selectOption}
+      style={styles.item}>
+      <AppText color={isSelected ? 'primary' : 'onSurface'} style={styles.label}>
+        {option.label}
+      </AppText>
+      {isSelected && <Icon name="check" size={20} color="primary" />}
+    </Touchable>
+  );
+}
+
+export function DropdownStep({fields: [field]}) {
+  const {input, value, error} = field;
+  const {draftActions} = useForm();
+  const selectedOption = findOption(input, value) ?? UNSET_OPTION;
+  // Paper's Menu loses a tap that arrives during its mount or closing animation.
+  const unanimatedTheme = {...usePaperTheme(), animation: {scale: 0}};
+  return (
+    <FieldStepFrame field={field}>
+      <AnchorLabelContext value={`${input.label}: ${selectedOption.label}`}>
+        <PaperThemeProvider theme={unanimatedTheme}>
+          <Dropdown
+            hideMenuHeader
+            // The app draws edge to edge, so window coordinates already include the status bar.
+            statusBarHeight={0}
+            options={[UNSET_OPTION, ...input.options]}
+            value={selectedOption.value}
+            error={Boolean(error)}
+            onSelect={selectedValue => draftActions.setAnswer(input.id, selectedValue || undefined)}
+            menuContentStyle={styles.menu}
+            Touchable={DropdownAnchor}
+            CustomDropdownInput={DropdownInput}
+            CustomDropdownItem={DropdownItem}
+          />
+        </PaperThemeProvider>
+      </AnchorLabelContext>
+    </FieldStepFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {flex: 1, paddingVertical: SPACING.sm},
+  item: {flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.lg},
+  menu: {borderRadius: RADIUS.tile},
+});

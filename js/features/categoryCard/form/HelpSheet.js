@@ -1,0 +1,24 @@
+import {AppText} from '../../../components/AppText';
+import {BottomSheet} from '../../../components/BottomSheet';
+import {DefinitionCard} from '../../../components/DefinitionCard';
+import {HeaderTitles} from '../../../components/HeaderTitles';
+import {filterMatches} from '../../../engine/conditions';
+import {createValueReader} from '../../../engine/valueReader';
+
+export function HelpSheet({system, finding, title, inputs, onDismiss}) {
+  const getValue = createValueReader(system, finding.values);
+  const helpTexts = inputs.flatMap(({helpText = [], helpNotes = []}) =>
+    [helpText, filterMatches(helpNotes, getValue).map(({text}) => text)].flat(),
+  );
+  const definitionIds = inputs.flatMap(input => input.definitionIds ?? []);
+  return (
+    <BottomSheet label={title} header={<HeaderTitles title={title} />} onDismiss={onDismiss}>
+      {[...new Set(helpTexts)].map(helpText => (
+        <AppText key={helpText}>{helpText}</AppText>
+      ))}
+      {[...new Set(definitionIds)].map(definitionId => (
+        <DefinitionCard key={definitionId} definition={system.definitionsById.get(definitionId)} />
+      ))}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import {StyleSheet, View} from 'react-native';
+import {AppText, Caption} from '../../../components/AppText';
+import {ErrorText} from '../../../components/ErrorText';
+import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/metrics';
+import {strings} from '../strings';
+import {InfoButton} from './InfoButton';
+
+/** The title row, controls and error of a step. `action` is an element beside the info icon. */
+export function StepFrame({title, description, isOptional, inputs, error, action, children}) {
+  return (
+    <View style={styles.frame}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <AppText weight="semibold">
+            {title}
+            {isOptional && <Caption>{`  ${strings.optional}`}</Caption>}
+          </AppText>
+          {description && <Caption>{description}</Caption>}
+        </View>
+        {action}
+        <InfoButton title={title} inputs={inputs} />
+      </View>
+      <View style={styles.controls}>
+        {children}
+        {error && <ErrorText>{error}</ErrorText>}
+      </View>
+    </View>
+  );
+}
+
+/** A StepFrame for a step with one main field. */
+export function FieldStepFrame({field: {input, isRequired, error}, ...frameProps}) {
+  return (
+    <StepFrame
+      title={input.label}
+      description={input.description}
+      isOptional={!isRequired && input.section === 'main'}
+      inputs={[input]}
+      error={error}
+      {...frameProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {paddingBottom: SPACING.md},
+  header: {flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE},
+  titles: {flex: 1, paddingVertical: SPACING.sm},
+  controls: {gap: SPACING.sm},
+});

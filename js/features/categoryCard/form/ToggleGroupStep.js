@@ -1,0 +1,22 @@
+import {useForm} from './FormContext';
+import {OptionTiles, useTileLayout} from './OptionTiles';
+import {StepFrame} from './StepFrame';
+
+export function ToggleGroupStep({fields}) {
+  const {draftActions} = useForm();
+  const inputs = fields.map(field => field.input);
+  const layout = useTileLayout(inputs);
+  const title = inputs[0].group;
+  const isEnabled = input => fields.some(field => field.input === input && field.value === true);
+  return (
+    <StepFrame title={title} inputs={inputs} error={fields.find(field => field.error)?.error}>
+      <OptionTiles
+        label={title}
+        layout={layout}
+        tileRole="checkbox"
+        isSelected={isEnabled}
+        onSelect={input => draftActions.setAnswer(input.id, !isEnabled(input))}
+      />
+    </StepFrame>
+  );
+}

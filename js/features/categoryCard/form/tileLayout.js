@@ -1,0 +1,55 @@
+import {SPACING} from '../../../theme/metrics';
+import {estimateTextWidth} from '../../../theme/typography';
+
+export const TILE_GAP = SPACING.sm;
+export const PICTURE_GAP = 6;
+export const PICTURE_TILE_PADDING = 3;
+
+const MAX_PICTURE_COLUMN_COUNT = 4;
+const MIN_PICTURE_TILE_WIDTH = 68;
+const SHORT_TILE_PADDING = 2 * (SPACING.md + 1);
+
+function getPictureColumnCount(options, width, scale) {
+  const words = options.flatMap(option => option.label.split(/[ -]/));
+  const wordWidths = words.map(word => estimateTextWidth(word, 'caption', scale) + 2 * PICTURE_TILE_PADDING);
+  const fittingCount = Math.floor(
+    (width + PICTURE_GAP) / (Math.max(MIN_PICTURE_TILE_WIDTH, ...wordWidths) + PICTURE_GAP),
+  );
+  const rowCount = Math.ceil(options.length / Math.max(1, Math.min(fittingCount, MAX_PICTURE_COLUMN_COUNT)));
+  return Math.ceil(options.length / rowCount);
+}
+
+export function isFullWidthOption(option) {
+  return Boolean(option.description || option.illustrationId);
+}
+
+function countWrappedRows(options, width, scale) {
+  let rowCount = 0;
+  let remainingWidth = 0;
+  options.forEach(option => {
+    const tileWidth = isFullWidthOption(option)
+      ? width
+      : estimateTextWidth(option.label, 'body', scale) + SHORT_TILE_PADDING;
+    if (tileWidth > remainingWidth) {
+      rowCount += 1;
+      remainingWidth = width;
+    }
+    remainingWidth -= tileWidth + TILE_GAP;
+  });
+  return rowCount;
+}
+
+/** Splits `options` into a picture grid and wrapping tiles, for a content `width` in dp and a text `scale`. */
+export function planTileLayout(options, width, scale) {
+  const illustratedOptions = options.filter(option => option.illustrationId);
+  const allowsGrid = illustratedOptions.length > 1 && illustratedOptions.every(option => !option.description);
+  const columnCount = allowsGrid ? getPictureColumnCount(illustratedOptions, width, scale) : 1;
+  const gridOptions = columnCount > 1 ? illustratedOptions : [];
+  const wrappedOptions = options.filter(option => !gridOptions.includes(option));
+  return {
+    gridOptions,
+    gridTileWidth: Math.floor((width - (columnCount - 1) * PICTURE_GAP) / columnCount),
+    wrappedOptions,
+    rowCount: Math.ceil(gridOptions.length / columnCount) + countWrappedRows(wrappedOptions, width, scale),
+  };
+}

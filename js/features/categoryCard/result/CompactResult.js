@@ -1,0 +1,44 @@
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {PillButton} from '../../../components/PillButton';
+import {Touchable} from '../../../components/Touchable';
+import {SPACING} from '../../../theme/metrics';
+import {strings} from '../strings';
+import {ResultActions} from './ResultActions';
+import {ResultSummary} from './ResultSummary';
+
+/** The one-row result card: badge, code and Copy. A prompt takes the place of the context line. */
+export function CompactResult({summary, prompt, actions, onExpand}) {
+  return (
+    <>
+      <View style={styles.row}>
+        <Touchable
+          aria-label={prompt ? `${summary.title}. ${prompt.title}` : strings.showResult(summary.title)}
+          onPress={summary.isDimmed ? actions.followPrompt : onExpand}
+          style={styles.summary}>
+          <ResultSummary
+            summary={{...summary, context: prompt?.title ?? summary.context}}
+            badgeSize="medium"
+            isTitleOnly>
+            <Icon name="chevron-up" color="primary" />
+          </ResultSummary>
+        </Touchable>
+        {!actions.isCopied && (
+          <PillButton
+            label={strings.copyImpression}
+            icon="content-copy"
+            isIconOnly
+            isDisabled={!actions.canCopy}
+            onPress={actions.copyImpression}
+          />
+        )}
+      </View>
+      {actions.isCopied && <ResultActions actions={actions} showsSave />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  summary: {flex: 1},
+});

@@ -1,0 +1,55 @@
+import {StyleSheet, View} from 'react-native';
+import {PillButton} from '../../../components/PillButton';
+import {SPACING} from '../../../theme/metrics';
+import {useTheme} from '../../../theme/ThemeProvider';
+import {useLayout} from '../../../theme/useLayout';
+import {strings} from '../strings';
+
+// The width per unit of text scale that "Copy impression" and "Save" need with both icons and labels.
+const MIN_LABELED_WIDTH = 290;
+
+/** Copy, then "New case" once copied, and Save when `showsSave`. */
+export function ResultActions({actions, showsSave}) {
+  const {canCopy, canSave, isCopied, copyImpression, startNewCase, openSaveDialog} = actions;
+  const {contentWidth, isWide, isNarrow} = useLayout();
+  const isCrowded = contentWidth / useTheme().totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
+  return (
+    <View style={styles.actions}>
+      {isCopied ? (
+        <>
+          <PillButton
+            label={strings.copied}
+            icon="check"
+            variant="secondary"
+            isIconOnly={isNarrow}
+            onPress={copyImpression}
+          />
+          <PillButton label={strings.newCase} onPress={startNewCase} style={styles.filling} />
+        </>
+      ) : (
+        <PillButton
+          label={strings.copyImpression}
+          icon={isNarrow ? undefined : 'content-copy'}
+          isDisabled={!canCopy}
+          onPress={copyImpression}
+          style={styles.filling}
+        />
+      )}
+      {showsSave && (
+        <PillButton
+          label={strings.save}
+          icon="bookmark-outline"
+          variant="secondary"
+          isIconOnly={isCrowded || isCopied}
+          isDisabled={!canSave}
+          onPress={openSaveDialog}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: SPACING.sm},
+  filling: {flex: 1},
+});

@@ -1,0 +1,78 @@
+import {useMemo} from 'react';
+import {AnswerRow} from '../../../components/AnswerRow';
+import {AppText} from '../../../components/AppText';
+import {BottomSheet} from '../../../components/BottomSheet';
+import {Card, ListCard} from '../../../components/Card';
+import {Footer} from '../../../components/Footer';
+import {ListRow} from '../../../components/ListRow';
+import {RiskBadge} from '../../../components/RiskBadge';
+import {SectionTitle} from '../../../components/SectionTitle';
+import {SourceCard} from '../../../components/SourceCard';
+import {explainResult} from '../../../engine/explainResult';
+import {findChanges} from '../../../engine/findChanges';
+import {useLayout} from '../../../theme/useLayout';
+import {strings} from '../strings';
+import {describeChange} from './describeChange';
+import {summarizeFinding} from './describeResult';
+import {ImpressionPreview} from './ImpressionPreview';
+import {NextStep} from './NextStep';
+import {ResultActions} from './ResultActions';
+import {ResultSummary} from './ResultSummary';
+
+function RowSection({title, rows}) {
+  return (
+    rows.length > 0 && (
+      <>
+        <SectionTitle>{title}</SectionTitle>
+        <ListCard>{rows}</ListCard>
+      </>
+    )
+  );
+}
+
+function renderChangeRow(change, currentCategory) {
+  const {title, detail} = describeChange(change, currentCategory);
+  const badge = <RiskBadge text={change.category.badgeText} riskLevel={change.category.riskLevel} />;
+  return <ListRow key={title} accessible title={title} subtitle={detail} trailing={badge} />;
+}
+
+const renderReasonRow = reason => <AnswerRow key={reason.input.id} {...reason} />;
+const renderTextRow = text => <ListRow key={text} title={text} />;
+
+export function WhySheet({system, draftResult, finding, actions, onDismiss}) {
+  const {isNarrow, isShort} = useLayout();
+  const summary = summarizeFinding(system, draftResult, finding);
+  const {reasons, adjustments, notes} = useMemo(() => explainResult(system, finding), [system, finding]);
+  const changes = useMemo(() => findChanges(system, finding), [system, finding]);
+  const hasSmallHeader = isNarrow || isShort;
+  return (
+    <BottomSheet
+      label={strings.whyThisCategory}
+      header={
+        <ResultSummary summary={summary} isTitleOnly={hasSmallHeader} badgeSize={hasSmallHeader ? 'medium' : 'large'} />
+      }
+      footer={
+        <Footer>
+          <ResultActions actions={actions} showsSave />
+        </Footer>
+      }
+      onDismiss={onDismiss}>
+      <Card>
+        {hasSmallHeader && <AppText color="onSurfaceVariant">{`${summary.label}. ${summary.riskText}.`}</AppText>}
+        <NextStep text={summary.nextStep} />
+      </Card>
+      <RowSection
+        title={strings.whyThisCategory}
+        rows={[...reasons.map(renderReasonRow), ...adjustments.map(renderTextRow)]}
+      />
+      <RowSection
+        title={strings.whatWouldChangeIt}
+        rows={changes.map(change => renderChangeRow(change, finding.category))}
+      />
+      <ImpressionPreview system={system} draftResult={draftResult} onPress={actions.openDictation} />
+      <RowSection title={strings.notes} rows={notes.map(renderTextRow)} />
+      <SectionTitle>{strings.source}</SectionTitle>
+      <SourceCard edition={finding.edition} />
+    </BottomSheet>
+  );
+}

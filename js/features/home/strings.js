@@ -1,0 +1,11 @@
+export const strings = {
+  settings: 'Settings',
+  searchPlaceholder: 'System, category or term',
+  noMatchesHint: 'Try a system, an organ, a category such as LR-5, or a term such as washout.',
+  moreResults: count => `${count} more. Keep typing to narrow the list.`,
+  entryKinds: {category: 'Category', modifier: 'Modifier', term: 'Term'},
+  matches: name => `matches “${name}”`,
+  selfAssessment: 'Self-Assessment',
+  toReview: count => `${count} to review`,
+  savedWorksheets: 'Saved Worksheets',
+};

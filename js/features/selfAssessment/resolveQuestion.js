@@ -1,0 +1,48 @@
+import {belongsToEdition} from '../../content/loadSystem';
+import {evaluateCategory} from '../../engine/evaluateCategory';
+import {explainResult, formatPoints, listAnswers} from '../../engine/explainResult';
+import {joinSentences, lowerFirstLetter} from '../../engine/sentences';
+import {strings} from './strings';
+
+const OPTION_COUNT = 4;
+const NOT_APPLICABLE_CODE = 'N/A';
+
+/** Returns a run of neighboring categories that holds `answer`. `caseId` fixes where in the run it falls. */
+function pickCategories(categories, answer, caseId) {
+  const answerIndex = categories.indexOf(answer);
+  const minStart = Math.max(0, answerIndex - OPTION_COUNT + 1);
+  const maxStart = Math.max(0, Math.min(answerIndex, categories.length - OPTION_COUNT));
+  const hash = Array.from(caseId).reduce((sum, character) => sum + character.codePointAt(0), 0);
+  const start = minStart + (hash % (maxStart - minStart + 1));
+  return categories.slice(start, start + OPTION_COUNT);
+}
+
+function buildPracticeQuestion(system, practiceCase) {
+  const evaluation = evaluateCategory(system, practiceCase.inputs);
+  const {category, edition} = evaluation;
+  const answer = system.categoriesByCode.get(category.categoryCode);
+  const isDistractor = other =>
+    belongsToEdition(other, edition) && other.isReportable && other.categoryCode !== NOT_APPLICABLE_CODE;
+  const candidates = system.categories.filter(other => other === answer || isDistractor(other));
+  const optionCategories = pickCategories(candidates, answer, practiceCase.id);
+  const pointsText = formatPoints(system, evaluation);
+  const {adjustments} = explainResult(system, evaluation);
+  return {
+    ...practiceCase,
+    stem: strings.practiceStem(edition.name),
+    findings: listAnswers(evaluation),
+    options: optionCategories.map(({name}) => name),
+    correctIndex: optionCategories.indexOf(answer),
+    explanation: joinSentences([
+      pointsText && strings.practicePoints(pointsText),
+      ...adjustments,
+      `${answer.name} (${lowerFirstLetter(answer.label)}): ${lowerFirstLetter(answer.summary)}`,
+      strings.practiceNextStep(lowerFirstLetter(category.nextStep)),
+    ]),
+  };
+}
+
+/** Returns `question` with its stem, options and explanation. For a practice case the engine supplies them. */
+export function resolveQuestion(question, systemsById) {
+  return question.inputs ? buildPracticeQuestion(systemsById.get(question.systemId), question) : question;
+}

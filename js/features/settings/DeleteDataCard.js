@@ -1,0 +1,38 @@
+import {useState} from 'react';
+import {ListCard} from '../../components/Card';
+import {ConfirmDialog} from '../../components/ConfirmDialog';
+import {ListRow} from '../../components/ListRow';
+import {useAsyncAction} from '../../components/useAsyncAction';
+import {useStorage} from '../../storage/StorageProvider';
+import {strings} from './strings';
+
+function DeleteDataDialog({onDismiss}) {
+  const {deleteAllData} = useStorage();
+  const {runAction, hasFailed} = useAsyncAction();
+  return (
+    <ConfirmDialog
+      {...strings.deleteDialog}
+      confirmVariant="destructive"
+      error={hasFailed && strings.deleteFailed}
+      onConfirm={() => runAction(deleteAllData)}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export function DeleteDataCard() {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={strings.deleteAll}
+          titleWeight="semibold"
+          titleColor="error"
+          onPress={() => setIsConfirming(true)}
+        />
+      </ListCard>
+      {isConfirming && <DeleteDataDialog onDismiss={() => setIsConfirming(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {useMemo} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {CollectionBanner} from '../../components/CollectionBanner';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {Screen} from '../../components/Screen';
+import {useScrollBodyProps} from '../../components/ScrollBody';
+import {SectionTitle} from '../../components/SectionTitle';
+import {Spinner} from '../../components/Spinner';
+import {WorksheetLabelDialog} from '../../components/WorksheetLabelDialog';
+import {useCollectionState, useStorage} from '../../storage/StorageProvider';
+import {SPACING} from '../../theme/metrics';
+import {strings} from './strings';
+import {useWorksheetActions} from './useWorksheetActions';
+import {WorksheetMenu} from './WorksheetMenu';
+import {WorksheetRow} from './WorksheetRow';
+import {buildWorksheetRows} from './worksheetRows';
+
+export function WorksheetsScreen({navigation}) {
+  const {worksheets} = useStorage();
+  const {status, records} = useCollectionState(worksheets);
+  const rows = useMemo(() => buildWorksheetRows(records), [records]);
+  const {actions, overlay} = useWorksheetActions(navigation);
+  const {menuWorksheet, renamedWorksheet} = overlay;
+  const emptyViews = {
+    loading: <Spinner />,
+    ready: <EmptyState icon="bookmark-outline" {...strings.empty} onAction={navigation.popToTop} />,
+  };
+
+  const renderRow = ({item: {heading, worksheet, isFirst, isLast}}) =>
+    heading ? (
+      <SectionTitle style={styles.heading}>{heading}</SectionTitle>
+    ) : (
+      <WorksheetRow worksheet={worksheet} isFirst={isFirst} isLast={isLast} actions={actions} />
+    );
+
+  return (
+    <Screen header={<Header title={strings.title} onBack={navigation.goBack} />}>
+      <FlatList
+        data={rows}
+        renderItem={renderRow}
+        windowSize={7}
+        ListHeaderComponent={<CollectionBanner collection={worksheets} />}
+        ListEmptyComponent={emptyViews[status]}
+        {...useScrollBodyProps({style: styles.list})}
+      />
+      {menuWorksheet && <WorksheetMenu worksheet={menuWorksheet} actions={actions} />}
+      {renamedWorksheet && (
+        <WorksheetLabelDialog
+          title={strings.renameWorksheet}
+          initialLabel={renamedWorksheet.label}
+          actions={[
+            {title: strings.saveLabel, saveLabel: label => worksheets.updateRecord(renamedWorksheet.id, {label})},
+          ]}
+          onDismiss={actions.closeOverlay}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {gap: 0},
+  heading: {marginTop: SPACING.md, marginBottom: SPACING.sm},
+});

@@ -1,0 +1,23 @@
+export const strings = {
+  title: 'Saved Worksheets',
+  today: 'Today',
+  earlier: 'Earlier',
+  untitled: systemName => `${systemName} worksheet`,
+  unknownSystem: 'Unknown system',
+  incomplete: 'Incomplete',
+  findingCount: count => `${count} findings`,
+  actionsFor: title => `Actions for ${title}`,
+  rename: 'Rename',
+  renameWorksheet: 'Rename worksheet',
+  saveLabel: 'Save label',
+  delete: 'Delete',
+  deleted: 'Worksheet deleted.',
+  deleteFailed: 'The worksheet could not be deleted.',
+  restoreFailed: 'The worksheet could not be restored.',
+  systemUnavailable: 'The content for this worksheet is unavailable. Update the app to open it.',
+  empty: {
+    title: 'No saved worksheets yet.',
+    body: 'Tap Save on a category card to keep its findings here.',
+    actionLabel: 'Choose a system',
+  },
+};
