@@ -1,0 +1,55 @@
+import {buildActiveEntitlementCache} from '../../dev/sampleData';
+import {tapButton, tapControl} from '../support/app';
+import {openSystem} from '../support/categoryCard';
+
+async function openPaywall({page, launch}, query) {
+  await launch({query});
+  await openSystem(page, 'lirads');
+}
+
+export const paywallScenes = {
+  async paywall(scene) {
+    const {page, capture} = scene;
+    await openPaywall(scene, 'billing=none&failure=pending');
+    await capture('trial-offer', {scrolls: true});
+    await tapButton(page, /^Subscribe/);
+    await capture('pending');
+    await openPaywall(scene, 'billing=expired&failure=refused');
+    await tapButton(page, 'Restore');
+    await capture('nothing-to-restore');
+    await tapButton(page, 'Subscribe');
+    await capture('refused');
+    await openPaywall(scene, 'billing=paymentProblem');
+    await capture('payment-problem');
+    await openPaywall(scene, 'billing=none&failure=unavailable');
+    await capture('prices-unavailable');
+  },
+
+  async slowStore(scene) {
+    const {page, capture} = scene;
+    await page.clock.install();
+    await openPaywall(scene, 'billing=none&delayMs=600000');
+    await capture('checking');
+    await page.clock.fastForward('10');
+    await page.getByRole('progressbar', {name: 'Loading prices'}).waitFor();
+    await capture('loading');
+    await page.clock.fastForward('10');
+    await capture('timed-out');
+    await page.clock.fastForward('10:00');
+    await tapButton(page, /^Subscribe with/);
+    await capture('purchasing');
+  },
+
+  async subscriber({page, launch, capture}) {
+    await launch();
+    await tapButton(page, 'Settings');
+    await tapButton(page, 'Change plan');
+    await tapButton(page, 'Switch to 1 month');
+    await capture('trial-warning');
+    await tapButton(page, 'Cancel');
+    await tapControl(page, 'radio', /Current plan/);
+    await capture('current-plan');
+    await launch({query: 'failure=unavailable', entitlementCache: buildActiveEntitlementCache(8)});
+    await capture('stale-entitlement');
+  },
+};

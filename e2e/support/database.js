@@ -1,0 +1,28 @@
+import {DATABASE_NAME} from '../../js/storage/storageKeys';
+
+/** Runs in the page. Writes `entries` to AsyncStorage's IndexedDB store, and resolves to all that it then holds. */
+async function mergeEntries({databaseName, entries}) {
+  const getResult = request =>
+    new Promise((resolve, reject) => {
+      request.onsuccess = () => resolve(request.result);
+      request.onerror = () => reject(request.error);
+    });
+  const openRequest = indexedDB.open(databaseName, 1);
+  openRequest.onupgradeneeded = () => openRequest.result.createObjectStore('entries');
+  const database = await getResult(openRequest);
+  const writableStore = database.transaction('entries', 'readwrite').objectStore('entries');
+  Object.entries(entries).forEach(([key, json]) => writableStore.put(json, key));
+  // This transaction starts after the one above has committed.
+  const store = database.transaction('entries').objectStore('entries');
+  const [keys, values] = await Promise.all([getResult(store.getAllKeys()), getResult(store.getAll())]);
+  database.close();
+  return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
+}
+
+export function writeStoredEntries(page, entries) {
+  return page.evaluate(mergeEntries, {databaseName: DATABASE_NAME, entries});
+}
+
+export function readStoredEntries(page) {
+  return writeStoredEntries(page, {});
+}
