@@ -29,7 +29,14 @@ module.exports = (environment, {mode}) => ({
           configFile: false,
           envName: mode,
           presets: [
-            ['module:@react-native/babel-preset', {disableImportExportTransform: true, dev: mode !== 'production'}],
+            [
+              'module:@react-native/babel-preset',
+              {
+                disableImportExportTransform: true,
+                dev: mode !== 'production',
+                unstable_transformProfile: 'hermes-stable',
+              },
+            ],
           ],
           plugins: ['react-native-worklets/plugin'],
         },

@@ -1,6 +1,6 @@
 import {expect, test as baseTest} from '@playwright/test';
 import {buildStorageEntries} from '../../dev/sampleData';
-import {writeStoredEntries} from './database';
+import {replaceStoredEntries} from './database';
 
 // Touchable ignores a faster second tap on a control that has moved under the pointer.
 const TAP_INTERVAL_MS = 320;
@@ -26,7 +26,7 @@ export async function launchApp(page, {query = '', ...storedData} = {}) {
   // A blank document of the same origin writes the database before the app starts.
   await page.route('/blank', route => route.fulfill({contentType: 'text/html', body: BLANK_HTML}), {times: 1});
   await page.goto('/blank');
-  await writeStoredEntries(page, buildStorageEntries(storedData));
+  await replaceStoredEntries(page, buildStorageEntries(storedData));
   await page.goto(`/?${query}`);
   await waitForApp(page);
 }

@@ -1,7 +1,7 @@
 import {DATABASE_NAME} from '../../js/storage/storageKeys';
 
-/** Runs in the page. Writes `entries` to AsyncStorage's IndexedDB store, and resolves to all that it then holds. */
-async function mergeEntries({databaseName, entries}) {
+/** Runs in the page. Resolves to the entries of AsyncStorage's IndexedDB store, after replacing them with `entries` if given. */
+async function accessEntries({databaseName, entries}) {
   const getResult = request =>
     new Promise((resolve, reject) => {
       request.onsuccess = () => resolve(request.result);
@@ -10,8 +10,11 @@ async function mergeEntries({databaseName, entries}) {
   const openRequest = indexedDB.open(databaseName, 1);
   openRequest.onupgradeneeded = () => openRequest.result.createObjectStore('entries');
   const database = await getResult(openRequest);
-  const writableStore = database.transaction('entries', 'readwrite').objectStore('entries');
-  Object.entries(entries).forEach(([key, json]) => writableStore.put(json, key));
+  if (entries) {
+    const writableStore = database.transaction('entries', 'readwrite').objectStore('entries');
+    writableStore.clear();
+    Object.entries(entries).forEach(([key, json]) => writableStore.put(json, key));
+  }
   // This transaction starts after the one above has committed.
   const store = database.transaction('entries').objectStore('entries');
   const [keys, values] = await Promise.all([getResult(store.getAllKeys()), getResult(store.getAll())]);
@@ -19,10 +22,10 @@ async function mergeEntries({databaseName, entries}) {
   return Object.fromEntries(keys.map((key, index) => [key, values[index]]));
 }
 
-export function writeStoredEntries(page, entries) {
-  return page.evaluate(mergeEntries, {databaseName: DATABASE_NAME, entries});
+export function replaceStoredEntries(page, entries) {
+  return page.evaluate(accessEntries, {databaseName: DATABASE_NAME, entries});
 }
 
 export function readStoredEntries(page) {
-  return writeStoredEntries(page, {});
+  return page.evaluate(accessEntries, {databaseName: DATABASE_NAME});
 }

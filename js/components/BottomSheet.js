@@ -19,7 +19,7 @@ const TIMING = {duration: ANIMATION_DURATION_MS};
 
 function SheetPanel({label, header, footer, isFullHeight, onDismiss, children}) {
   const styles = useStyles();
-  const maxHeight = useLayout().height - useSafeAreaInsets().top - SPACING.lg;
+  const maxHeight = useLayout().height - useSafeAreaInsets().top - SPACING.xs;
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]}));
   const dragGesture = usePanGesture({

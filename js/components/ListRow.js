@@ -30,7 +30,7 @@ export function ListRow({title, subtitle, leading, trailing, icon, titleWeight, 
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 52, paddingVertical: SPACING.md},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 48, paddingVertical: SPACING.md},
   texts: {flex: 1},
   stackedLeading: {alignSelf: 'flex-start', marginBottom: SPACING.xs},
 });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {BUTTON_HEIGHT, RADIUS, SPACING} from '../theme/metrics';
 import {createStylesHook, useTheme} from '../theme/ThemeProvider';
@@ -9,7 +10,16 @@ import {Touchable} from './Touchable';
 const LABEL_COLORS = {primary: 'onPrimary', secondary: 'onSurface', destructive: 'error', disabled: 'onSurfaceVariant'};
 
 /** `variant` is 'primary', 'secondary' or 'destructive'. With `isIconOnly`, `label` is only the accessible name. */
-export function PillButton({label, icon, variant = 'primary', isIconOnly, isBusy, isDisabled, onPress, style}) {
+export const PillButton = memo(function Button({
+  label,
+  icon,
+  variant = 'primary',
+  isIconOnly,
+  isBusy,
+  isDisabled,
+  onPress,
+  style,
+}) {
   const styles = useStyles();
   const {palette} = useTheme();
   const appearance = isDisabled ? 'disabled' : variant;
@@ -30,7 +40,7 @@ export function PillButton({label, icon, variant = 'primary', isIconOnly, isBusy
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   button: {

@@ -1,10 +1,10 @@
 import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACING} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
+import {MAX_COMPACT_TEXT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 
-const MAX_TEXT_SCALE = 1.3;
 const MAX_TITLE_LENGTH = 3;
 
 function getTextVariant(size, text) {
@@ -26,7 +26,7 @@ export function RiskBadge({text, riskLevel, size = 'small', Container = View, st
         <AppText
           variant={getTextVariant(size, text)}
           weight="bold"
-          maxScale={MAX_TEXT_SCALE}
+          maxScale={MAX_COMPACT_TEXT_SCALE}
           style={{color: colors.text}}>
           {text}
         </AppText>

@@ -1,11 +1,9 @@
 import {View} from 'react-native';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeProvider';
+import {MAX_COMPACT_TEXT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
-
-// Three labels must share one row at 320 dp.
-const MAX_LABEL_SCALE = 1.3;
 
 /** `segments` is an array of `{value, label}`. */
 export function SegmentedControl({label, segments, selectedValue, onSelect}) {
@@ -21,7 +19,10 @@ export function SegmentedControl({label, segments, selectedValue, onSelect}) {
             aria-checked={isSelected}
             onPress={() => onSelect(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}>
-            <AppText weight="medium" color={isSelected ? 'onPrimaryContainer' : 'onSurface'} maxScale={MAX_LABEL_SCALE}>
+            <AppText
+              weight="medium"
+              color={isSelected ? 'onPrimaryContainer' : 'onSurface'}
+              maxScale={MAX_COMPACT_TEXT_SCALE}>
               {segment.label}
             </AppText>
           </Touchable>

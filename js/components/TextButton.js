@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '../theme/metrics';
 import {MAX_FIXED_TEXT_SCALE} from '../theme/typography';
@@ -5,7 +6,14 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-export function TextButton({label, icon, variant = 'body', color = 'primary', style, ...touchableProps}) {
+export const TextButton = memo(function Button({
+  label,
+  icon,
+  variant = 'body',
+  color = 'primary',
+  style,
+  ...touchableProps
+}) {
   const labelColor = touchableProps.disabled ? 'onSurfaceVariant' : color;
   return (
     <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
@@ -20,7 +28,7 @@ export function TextButton({label, icon, variant = 'body', color = 'primary', st
       {icon && <Icon name={icon} size={18} color={labelColor} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

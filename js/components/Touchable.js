@@ -21,7 +21,8 @@ export function Touchable({role = 'button', onPress, style, ...pressableProps}) 
   const controlId = useId();
 
   function handlePress({timeStamp, nativeEvent}) {
-    const press = {controlId, time: timeStamp, x: nativeEvent.pageX, y: nativeEvent.pageY};
+    // A press from a hardware keyboard has no position.
+    const press = {controlId, time: timeStamp, x: nativeEvent?.pageX, y: nativeEvent?.pageY};
     if (!isDisplacedDoubleTap(press)) {
       previousPress = press;
       onPress();

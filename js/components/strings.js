@@ -40,7 +40,7 @@ export const strings = {
   },
   worksheetLabel: {
     fieldName: 'Label (optional)',
-    placeholder: 'Tumor board, case 2',
+    placeholder: 'Teaching case',
     warning: 'Do not enter names, record numbers or other patient identifiers.',
     tooLong: maxLength => `Shorten the label to ${maxLength} characters.`,
     saveFailed: 'Not saved. Free up some storage on this device and try again.',

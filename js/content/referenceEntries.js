@@ -7,6 +7,7 @@ function buildCategoryEntry(system, category) {
     kind: 'category',
     key: `category:${categoryCode}`,
     title: name,
+    numberedName,
     management: category.nextStep,
     names: [name, categoryCode, numberedName, label, ...keywords],
     details: [category.summary, category.riskText, category.nextStep],

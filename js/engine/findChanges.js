@@ -3,7 +3,7 @@ import {evaluateCategory} from './evaluateCategory';
 import {filterInputs, findOption, isAnswered} from './inputValues';
 import {roundToTenth} from './numbers';
 
-const MAX_ANSWER_CHANGE_COUNT = 4;
+const MAX_ANSWER_CHANGE_COUNT = 3;
 
 /** Returns, in ascending order, the values that the result-deciding conditions compare a number input with. */
 export function listThresholds(system, inputId) {

@@ -8,6 +8,7 @@ import {formatFindingName} from '../../engine/formatExamImpression';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../theme/metrics';
 import {createStylesHook} from '../../theme/ThemeProvider';
 import {MAX_FIXED_TEXT_SCALE} from '../../theme/typography';
+import {useCardActions, useCardState} from './draft/CardProvider';
 import {strings} from './strings';
 
 function FindingTab({name, category, isSelected, ...touchableProps}) {
@@ -27,8 +28,9 @@ function FindingTab({name, category, isSelected, ...touchableProps}) {
   );
 }
 
-/** `onAdd` is undefined while the exam cannot take another finding. */
-export function FindingTabs({system, findings, activeIndex, onSelect, onAdd}) {
+function TabRow() {
+  const {system, draftResult, finding: activeFinding, canAddFinding} = useCardState();
+  const {selectFinding, addFinding} = useCardActions();
   const styles = useStyles();
   const scrollViewRef = useRef(null);
   const scrollToTab = ({nativeEvent}) =>
@@ -42,8 +44,8 @@ export function FindingTabs({system, findings, activeIndex, onSelect, onAdd}) {
         showsHorizontalScrollIndicator={false}
         style={styles.scrollView}>
         <View role="tablist" style={styles.tabs}>
-          {findings.map((finding, index) => {
-            const isSelected = index === activeIndex;
+          {draftResult.findings.map((finding, index) => {
+            const isSelected = finding === activeFinding;
             return (
               <FindingTab
                 // A tab mounts again when it is selected, so that its `onLayout` scrolls it into view.
@@ -52,15 +54,22 @@ export function FindingTabs({system, findings, activeIndex, onSelect, onAdd}) {
                 category={finding.status === 'complete' ? finding.category : undefined}
                 isSelected={isSelected}
                 onLayout={isSelected ? scrollToTab : undefined}
-                onPress={() => onSelect(index)}
+                onPress={() => selectFinding(index)}
               />
             );
           })}
         </View>
       </ScrollView>
-      {onAdd && <IconButton icon="plus" label={strings.addFinding(system.findings.noun)} isFilled onPress={onAdd} />}
+      {canAddFinding && (
+        <IconButton icon="plus" label={strings.addFinding(system.findings.noun)} isFilled onPress={addFinding} />
+      )}
     </View>
   );
+}
+
+/** A single finding has no tab row. */
+export function FindingTabs() {
+  return useCardState(state => state.draftResult.findings.length > 1) && <TabRow />;
 }
 
 const useStyles = createStylesHook(palette => ({

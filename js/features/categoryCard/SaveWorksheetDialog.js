@@ -2,10 +2,13 @@ import uuid from 'react-native-uuid';
 import {useSetSnackbar} from '../../components/Snackbar';
 import {WorksheetLabelDialog} from '../../components/WorksheetLabelDialog';
 import {useStorage} from '../../storage/StorageProvider';
+import {useCardActions, useCardState} from './draft/CardProvider';
 import {buildWorksheetFields} from './draft/worksheetRecords';
 import {strings} from './strings';
 
-export function SaveWorksheetDialog({system, draft, onSaved, onDismiss}) {
+export function SaveWorksheetDialog() {
+  const {system, draft} = useCardState();
+  const {markSaved, closeOverlay} = useCardActions();
   const {worksheets} = useStorage();
   const setSnackbar = useSetSnackbar();
 
@@ -14,7 +17,7 @@ export function SaveWorksheetDialog({system, draft, onSaved, onDismiss}) {
     const {id, createdAt} = replacedWorksheet ?? {id: uuid.v4(), createdAt: updatedAt};
     const worksheet = {id, label, ...buildWorksheetFields(system, draft.exam), createdAt, updatedAt};
     await worksheets.saveRecord(worksheet);
-    onSaved(worksheet);
+    markSaved(worksheet);
     setSnackbar({message: strings.worksheetSaved});
   }
 
@@ -29,7 +32,7 @@ export function SaveWorksheetDialog({system, draft, onSaved, onDismiss}) {
       title={strings.saveWorksheet}
       initialLabel={draft.worksheet?.label}
       actions={actions}
-      onDismiss={onDismiss}
+      onDismiss={closeOverlay}
     />
   );
 }

@@ -15,11 +15,14 @@ function describeResult({system, entry, matchedName}) {
   const parts =
     entry.kind === 'system'
       ? [system.isAvailable ? system.scope : sharedStrings.contentUnavailable]
-      : [system.name, entry.kind === 'category' ? entry.label : strings.entryKinds[entry.kind]];
-  const isMatchShown = [entry.title, entry.badgeText, entry.numberedName, ...parts].some(text =>
-    text?.includes(matchedName),
+      : [
+          !entry.title.includes(system.name) && system.name,
+          entry.kind === 'category' ? entry.label : strings.entryKinds[entry.kind],
+        ];
+  const isMatchShown = [entry.title, entry.badgeText, entry.numberedName, ...parts].some(
+    text => text && text.includes(matchedName),
   );
-  return [...parts, ...(isMatchShown ? [] : [strings.matches(matchedName)])].join(' · ');
+  return [...parts, !isMatchShown && strings.matches(matchedName)].filter(Boolean).join(' · ');
 }
 
 function ResultIcon({system, entry}) {

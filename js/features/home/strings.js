@@ -1,7 +1,7 @@
 export const strings = {
   settings: 'Settings',
   searchPlaceholder: 'System, category or term',
-  noMatchesHint: 'Try a system, an organ, a category such as LR-5, or a term such as washout.',
+  noMatchesHint: 'Try an organ, a category such as 4A, or a term such as washout.',
   moreResults: count => `${count} more. Keep typing to narrow the list.`,
   entryKinds: {category: 'Category', modifier: 'Modifier', term: 'Term'},
   matches: name => `matches “${name}”`,

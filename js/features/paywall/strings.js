@@ -3,7 +3,7 @@ import {PRODUCT_IDS} from '../../billing/productIds';
 const RENEWAL_TERMS = 'Renews automatically until you cancel in your store account.';
 
 export const strings = {
-  title: 'Eight RADS systems, one card',
+  title: 'Eight RADS systems, one\u00A0card',
   subscriptionRequired: 'Cards, definitions and quizzes need a subscription.',
   features: [
     {icon: 'lightning-bolt-outline', title: 'Category as you tap', body: 'With the next step and the reason.'},

@@ -1,7 +1,7 @@
 import {belongsToEdition} from '../../content/loadSystem';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 import {explainResult, formatPoints, listAnswers} from '../../engine/explainResult';
-import {joinSentences, lowerFirstLetter} from '../../engine/sentences';
+import {joinSentences, joinWithAnd, lowerFirstLetter} from '../../engine/sentences';
 import {strings} from './strings';
 
 const OPTION_COUNT = 4;
@@ -26,7 +26,10 @@ function buildPracticeQuestion(system, practiceCase) {
   const candidates = system.categories.filter(other => other === answer || isDistractor(other));
   const optionCategories = pickCategories(candidates, answer, practiceCase.id);
   const pointsText = formatPoints(system, evaluation);
-  const {adjustments} = explainResult(system, evaluation);
+  const {reasons, adjustments} = explainResult(system, evaluation);
+  const pointTerms = reasons
+    .filter(({points}) => points > 0)
+    .map(({input, points}) => `${points} for ${lowerFirstLetter(input.label)}`);
   return {
     ...practiceCase,
     stem: strings.practiceStem(edition.name),
@@ -34,7 +37,7 @@ function buildPracticeQuestion(system, practiceCase) {
     options: optionCategories.map(({name}) => name),
     correctIndex: optionCategories.indexOf(answer),
     explanation: joinSentences([
-      pointsText && strings.practicePoints(pointsText),
+      pointTerms.length > 0 && pointsText && strings.practicePoints(joinWithAnd(pointTerms), pointsText),
       ...adjustments,
       `${answer.name} (${lowerFirstLetter(answer.label)}): ${lowerFirstLetter(answer.summary)}`,
       strings.practiceNextStep(lowerFirstLetter(category.nextStep)),

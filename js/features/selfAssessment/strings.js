@@ -40,7 +40,7 @@ export const strings = {
   practiceStem: editionName => `Which ${editionName} category applies?`,
   practiceNote: 'No other feature is present.',
   practiceNextStep: nextStep => `Next step: ${nextStep}`,
-  practicePoints: pointsText => `This case scores ${pointsText}.`,
+  practicePoints: (terms, pointsText) => `This case scores ${pointsText}: ${terms}.`,
   openInCard: 'Open in Category Card',
 
   results: 'Results',

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {CollectionBanner} from '../../components/CollectionBanner';
 import {EmptyState} from '../../components/EmptyState';
@@ -22,6 +22,8 @@ export function WorksheetsScreen({navigation}) {
   const rows = useMemo(() => buildWorksheetRows(records), [records]);
   const {actions, overlay} = useWorksheetActions(navigation);
   const {menuWorksheet, renamedWorksheet} = overlay;
+  // Gesture handlers cost more than the rest of a row, so they are attached after the first frame.
+  const isSwipeable = useDeferredValue(true, false);
   const emptyViews = {
     loading: <Spinner />,
     ready: <EmptyState icon="bookmark-outline" {...strings.empty} onAction={navigation.popToTop} />,
@@ -31,7 +33,13 @@ export function WorksheetsScreen({navigation}) {
     heading ? (
       <SectionTitle style={styles.heading}>{heading}</SectionTitle>
     ) : (
-      <WorksheetRow worksheet={worksheet} isFirst={isFirst} isLast={isLast} actions={actions} />
+      <WorksheetRow
+        worksheet={worksheet}
+        isFirst={isFirst}
+        isLast={isLast}
+        isSwipeable={isSwipeable}
+        actions={actions}
+      />
     );
 
   return (

@@ -86,3 +86,11 @@ export function removeFinding(system, draft) {
 export function selectFinding(system, draft, findingIndex, inputId) {
   return {...endEdits(system, draft), activeIndex: findingIndex, scrollTarget: inputId && {inputId}};
 }
+
+export function markCopied(system, draft) {
+  return {...draft, isCopied: true};
+}
+
+export function markSaved(system, draft, worksheet) {
+  return {...draft, worksheet, hasUnsavedChanges: false, notice: undefined};
+}

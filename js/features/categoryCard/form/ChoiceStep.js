@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {TextButton} from '../../../components/TextButton';
 import {findOption} from '../../../engine/inputValues';
 import {SPACING} from '../../../theme/metrics';
+import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {CollapsedChoice} from './CollapsedChoice';
 import {useForm} from './FormContext';
@@ -13,7 +14,8 @@ const MAX_ANSWERED_ROW_COUNT = 2;
 
 export function ChoiceStep({fields: [field]}) {
   const {input, value, error, isRequired} = field;
-  const {draftActions, isNarrow} = useForm();
+  const cardActions = useCardActions();
+  const {isNarrow} = useForm();
   const [isChanging, setIsChanging] = useState(false);
   const [hasOpenedMore, setHasOpenedMore] = useState(false);
   const selectedOption = findOption(input, value);
@@ -22,7 +24,7 @@ export function ChoiceStep({fields: [field]}) {
 
   function selectOption(option) {
     setIsChanging(false);
-    draftActions.setAnswer(input.id, option === selectedOption && !isRequired ? undefined : option.value);
+    cardActions.setAnswer(input.id, option === selectedOption && !isRequired ? undefined : option.value);
   }
 
   if (selectedOption && !isChanging && !error && layout.rowCount > MAX_ANSWERED_ROW_COUNT) {

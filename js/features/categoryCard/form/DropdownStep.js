@@ -1,5 +1,5 @@
-import {createContext, useContext} from 'react';
-import {StyleSheet} from 'react-native';
+import {useRef} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme} from 'react-native-paper';
 import {Dropdown} from 'react-native-paper-dropdown';
 import {AppText} from '../../../components/AppText';
@@ -8,17 +8,15 @@ import {FieldFrame} from '../../../components/TextField';
 import {Touchable} from '../../../components/Touchable';
 import {findOption} from '../../../engine/inputValues';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
+import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {useForm} from './FormContext';
 import {FieldStepFrame} from './StepFrame';
 
 const UNSET_OPTION = {value: '', label: strings.notSet};
 
-// Dropdown passes no accessibility props to its anchor.
-const AnchorLabelContext = createContext();
-
-function DropdownAnchor(touchableProps) {
-  return <Touchable aria-label={useContext(AnchorLabelContext)} {...touchableProps} />;
+// Dropdown passes no accessibility props to its anchor, so the control is a Touchable around it.
+function DropdownAnchor({onLayout, children}) {
+  return <View onLayout={onLayout}>{children}</View>;
 }
 
 function DropdownInput({selectedLabel, error}) {
@@ -57,13 +55,20 @@ function DropdownItem({option, value, onSelect, toggleMenu}) {
 
 export function DropdownStep({fields: [field]}) {
   const {input, value, error} = field;
-  const {draftActions} = useForm();
+  const cardActions = useCardActions();
+  const dropdownRef = useRef(null);
   const selectedOption = findOption(input, value) ?? UNSET_OPTION;
   // Paper's Menu loses a tap that arrives during its mount or closing animation.
   const unanimatedTheme = {...usePaperTheme(), animation: {scale: 0}};
+
+  function openMenu() {
+    Keyboard.dismiss();
+    dropdownRef.current.focus();
+  }
+
   return (
     <FieldStepFrame field={field}>
-      <AnchorLabelContext value={`${input.label}: ${selectedOption.label}`}>
+      <Touchable aria-label={`${input.label}: ${selectedOption.label}`} onPress={openMenu}>
         <PaperThemeProvider theme={unanimatedTheme}>
           <Dropdown
             hideMenuHeader
@@ -72,14 +77,14 @@ export function DropdownStep({fields: [field]}) {
             options={[UNSET_OPTION, ...input.options]}
             value={selectedOption.value}
             error={Boolean(error)}
-            onSelect={selectedValue => draftActions.setAnswer(input.id, selectedValue || undefined)}
+            onSelect={selectedValue => cardActions.setAnswer(input.id, selectedValue || undefined)}
             menuContentStyle={styles.menu}
             Touchable={DropdownAnchor}
             CustomDropdownInput={DropdownInput}
             CustomDropdownItem={DropdownItem}
           />
         </PaperThemeProvider>
-      </AnchorLabelContext>
+      </Touchable>
     </FieldStepFrame>
   );
 }

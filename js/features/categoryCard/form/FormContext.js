@@ -2,7 +2,7 @@ import {createContext, useContext} from 'react';
 
 export const FormContext = createContext();
 
-/** Returns what all steps share and an answer never changes: `{draftActions, showsPoints, stepWidth, ...}`. */
+/** Returns what all steps share and an answer never changes: `{showsPoints, stepWidth, isNarrow, ...}`. */
 export function useForm() {
   return useContext(FormContext);
 }

@@ -4,8 +4,10 @@ import {DefinitionCard} from '../../../components/DefinitionCard';
 import {HeaderTitles} from '../../../components/HeaderTitles';
 import {filterMatches} from '../../../engine/conditions';
 import {createValueReader} from '../../../engine/valueReader';
+import {useCardState} from '../draft/CardProvider';
 
-export function HelpSheet({system, finding, title, inputs, onDismiss}) {
+export function HelpSheet({title, inputs, onDismiss}) {
+  const {system, finding} = useCardState();
   const getValue = createValueReader(system, finding.values);
   const helpTexts = inputs.flatMap(({helpText = [], helpNotes = []}) =>
     [helpText, filterMatches(helpNotes, getValue).map(({text}) => text)].flat(),

@@ -1,15 +1,14 @@
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
-import {ListCard} from '../../../components/Card';
 import {SPACING} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {isNarrowWidth, useLayout} from '../../../theme/useLayout';
-import {strings} from '../strings';
-import {buildSteps} from './buildSteps';
+import {useCardState} from '../draft/CardProvider';
+import {FindingActions} from './FindingActions';
 import {FormContext} from './FormContext';
-import {FormSection} from './FormSection';
-import {FormStep} from './FormStep';
+import {FormNotices} from './FormNotices';
+import {FormSteps} from './FormSteps';
 import {HelpSheet} from './HelpSheet';
 import {useStepScrolling} from './useStepScrolling';
 
@@ -18,21 +17,17 @@ import {useStepScrolling} from './useStepScrolling';
 const KEYBOARD_CLEARANCE_RATIO = 0.22;
 const WIDE_KEYBOARD_CLEARANCE = 48;
 
-/** Draws the visible inputs of one `finding`. `width` is in dp; `header` and `footer` scroll with the steps. */
-export function InputForm({system, finding, scrollTarget, draftActions, width, header, footer}) {
+function FindingForm({width}) {
   const {height, isWide} = useLayout();
   const {totalScale} = useTheme();
+  const showsPoints = useCardState(state => state.system.showsPoints);
   const [help, showHelp] = useState();
-  const steps = buildSteps(finding);
-  const {scrollViewProps, contentRef, registerStepView} = useStepScrolling(steps, scrollTarget);
-  const {showsPoints} = system;
+  const {scrollViewProps, contentRef, registerStepView, scheduleScroll} = useStepScrolling();
   const form = useMemo(() => {
     const cardWidth = width - 2 * SPACING.lg;
     const isNarrow = isNarrowWidth(cardWidth, totalScale);
-    return {draftActions, showsPoints, stepWidth: cardWidth - 2 * SPACING.lg, isNarrow, showHelp, registerStepView};
-  }, [draftActions, showsPoints, width, totalScale, registerStepView]);
-  const listSteps = section => steps.filter(step => step.section === section);
-  const sections = Object.keys(strings.sectionTitles).filter(section => listSteps(section).length > 0);
+    return {showsPoints, stepWidth: cardWidth - 2 * SPACING.lg, isNarrow, showHelp, registerStepView};
+  }, [showsPoints, width, totalScale, registerStepView]);
 
   return (
     <FormContext value={form}>
@@ -41,23 +36,20 @@ export function InputForm({system, finding, scrollTarget, draftActions, width, h
         keyboardShouldPersistTaps="handled"
         {...scrollViewProps}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          {header}
-          {listSteps('main').map(step => (
-            <FormStep key={step.id} step={step} />
-          ))}
-          {sections.length > 0 && (
-            <ListCard>
-              {sections.map(section => (
-                <FormSection key={section} title={strings.sectionTitles[section]} steps={listSteps(section)} />
-              ))}
-            </ListCard>
-          )}
-          {footer}
+          <FormNotices />
+          <FormSteps scheduleScroll={scheduleScroll} />
+          <FindingActions />
         </View>
       </KeyboardAwareScrollView>
-      {help && <HelpSheet system={system} finding={finding} {...help} onDismiss={() => showHelp(undefined)} />}
+      {help && <HelpSheet {...help} onDismiss={() => showHelp(undefined)} />}
     </FormContext>
   );
+}
+
+/** Draws the visible inputs of the active finding, `width` dp wide. */
+export function InputForm({width}) {
+  const formKey = useCardState(state => `${state.formCount}:${state.draft.activeIndex}`);
+  return <FindingForm key={formKey} width={width} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,8 +4,8 @@ import {ErrorText} from '../../../components/ErrorText';
 import {TextField} from '../../../components/TextField';
 import {formatQuantity, MM_PER_CM} from '../../../engine/numbers';
 import {SPACING} from '../../../theme/metrics';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {useForm} from './FormContext';
 import {OptionTiles, useTileLayout} from './OptionTiles';
 import {FieldStepFrame} from './StepFrame';
 import {SwitchRow} from './SwitchRow';
@@ -14,8 +14,10 @@ function formatCentimeters(valueMm) {
   return strings.centimeters(Number((valueMm / MM_PER_CM).toFixed(2)));
 }
 
-function NumberField({field: {input, value, edit, error, isComputed}}) {
-  const {draftActions} = useForm();
+function NumberField({field: {input, value, edit, error, isComputed}, isBlank}) {
+  // `field` arrives in a deferred render, but a controlled input needs its text at once.
+  const text = useCardState(({finding}) => finding.edits[input.id]?.text ?? String(finding.inputs[input.id] ?? ''));
+  const cardActions = useCardActions();
   const showsCentimeters = input.confirmBelowMm !== undefined && value !== undefined && !edit?.error;
   return (
     <TextField
@@ -25,20 +27,19 @@ function NumberField({field: {input, value, edit, error, isComputed}}) {
       inputMode={input.isInteger ? 'numeric' : 'decimal'}
       // On iOS this adds a Done key above the number pad, which has none.
       returnKeyType="done"
-      selectTextOnFocus
       readOnly={isComputed}
       hasError={Boolean(error)}
       suffix={showsCentimeters ? `${input.unit} ${formatCentimeters(value)}` : input.unit}
-      value={edit?.text ?? String(value ?? '')}
-      onChangeText={text => draftActions.typeNumber(input.id, text)}
-      onSubmitEditing={() => draftActions.submitAnswer(input.id)}
-      onBlur={draftActions.endEdits}
+      value={isBlank ? '' : text}
+      onChangeText={text => cardActions.typeNumber(input.id, text)}
+      onSubmitEditing={() => cardActions.submitAnswer(input.id)}
+      onBlur={cardActions.endEdits}
     />
   );
 }
 
 function UnitChoices({input, unitChoices}) {
-  const {draftActions} = useForm();
+  const cardActions = useCardActions();
   const layout = useTileLayout(
     unitChoices.map(({value, typedUnit}) => {
       const quantity = formatQuantity(value, input.unit);
@@ -52,7 +53,7 @@ function UnitChoices({input, unitChoices}) {
         label={strings.whichSize}
         layout={layout}
         tileRole="button"
-        onSelect={({value}) => draftActions.setAnswer(input.id, value)}
+        onSelect={({value}) => cardActions.setAnswer(input.id, value)}
       />
     </>
   );
@@ -64,11 +65,11 @@ export function NumberStep({fields: [field, ...aidFields]}) {
   const hasInvalidAid = numberAids.some(({error}) => error);
   return (
     <FieldStepFrame field={field} error={undefined}>
-      <NumberField field={hasInvalidAid ? {...field, value: undefined} : field} />
+      <NumberField field={field} isBlank={hasInvalidAid} />
       {field.error && <ErrorText>{field.error}</ErrorText>}
       {field.edit?.unitChoices && <UnitChoices input={field.input} unitChoices={field.edit.unitChoices} />}
       {toggleAids.map(aidField => (
-        <SwitchRow key={aidField.input.id} field={aidField} isSecondary />
+        <SwitchRow key={aidField.input.id} input={aidField.input} value={aidField.value} isSecondary />
       ))}
       {numberAids.length > 0 && (
         <View style={styles.aids}>

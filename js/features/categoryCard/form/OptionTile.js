@@ -10,10 +10,10 @@ import {useForm} from './FormContext';
 import {isFullWidthOption, PICTURE_TILE_PADDING} from './tileLayout';
 
 const THUMBNAIL_WIDTH = 64;
-const MAX_PICTURE_WIDTH = 96;
+const MAX_PICTURE_WIDTH = 90;
 
 /** One option or toggle. `gridWidth` makes it a picture tile. `role` is 'radio', 'checkbox' or 'button'. */
-export function OptionTile({option, role, isSelected, gridWidth, onPress}) {
+export function OptionTile({option, role, isSelected, gridWidth, isStretched, onPress}) {
   const styles = useStyles();
   const {showsPoints, isNarrow} = useForm();
   const {label, description, illustrationId} = option;
@@ -35,10 +35,17 @@ export function OptionTile({option, role, isSelected, gridWidth, onPress}) {
 
   if (gridWidth) {
     const pictureWidth = Math.min(gridWidth - 2 * (PICTURE_TILE_PADDING + 1), MAX_PICTURE_WIDTH);
+    const isWideTile = pictureWidth === MAX_PICTURE_WIDTH;
     return (
       <Touchable
         {...controlProps}
-        style={[styles.tile, styles.pictureTile, isSelected && styles.selected, {width: gridWidth}]}>
+        style={[
+          styles.tile,
+          styles.pictureTile,
+          isSelected && styles.selected,
+          isWideTile && styles.widePictureTile,
+          {width: gridWidth},
+        ]}>
         <Illustration illustrationId={illustrationId} width={pictureWidth} />
         <AppText variant="caption" weight="medium" color={labelColor} style={styles.pictureLabel}>
           {label}
@@ -60,8 +67,10 @@ export function OptionTile({option, role, isSelected, gridWidth, onPress}) {
       style={[
         styles.tile,
         styles.textTile,
+        isStretched && styles.stretched,
         isFullWidthOption(option) && styles.fullWidth,
         thumbnail && styles.withThumbnail,
+        isNarrow && styles.narrowTile,
         isSelected && styles.selected,
       ]}>
       {!isNarrow && thumbnail}
@@ -80,7 +89,7 @@ export function OptionTile({option, role, isSelected, gridWidth, onPress}) {
       {!isNarrow && points}
       {role === 'checkbox' && (
         <Icon
-          name={isSelected ? 'check-circle' : 'circle-outline'}
+          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
           size={18}
           color={isSelected ? 'primary' : 'outline'}
         />
@@ -101,11 +110,14 @@ const useStyles = createStylesHook(palette => ({
   },
   selected: {borderColor: palette.primary, backgroundColor: palette.primaryContainer},
   textTile: {flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm},
+  stretched: {flexGrow: 1},
+  narrowTile: {gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.sm},
   fullWidth: {width: '100%'},
   withThumbnail: {gap: SPACING.md, paddingLeft: 6, paddingVertical: 6},
   texts: {flexGrow: 1, flexShrink: 1},
   pictureTile: {paddingTop: PICTURE_TILE_PADDING, paddingBottom: 6},
-  pictureLabel: {maxWidth: '100%', marginTop: SPACING.xs, letterSpacing: -0.25, textAlign: 'center'},
+  widePictureTile: {paddingTop: 6, paddingHorizontal: PICTURE_TILE_PADDING},
+  pictureLabel: {flexGrow: 1, maxWidth: '100%', marginTop: SPACING.xs, letterSpacing: -0.25, textAlign: 'center'},
   pictureCheck: {
     position: 'absolute',
     top: 6,

@@ -10,6 +10,8 @@ export function useTileLayout(options) {
 
 /** Draws a `useTileLayout` result. `children` follow the last tile. */
 export function OptionTiles({label, layout, tileRole, isSelected, onSelect, children}) {
+  // Tiles that fill several rows are stretched to one right edge.
+  const isStretched = layout.rowCount > 1;
   const renderTile = (option, gridWidth) => (
     <OptionTile
       key={option.label}
@@ -17,6 +19,7 @@ export function OptionTiles({label, layout, tileRole, isSelected, onSelect, chil
       role={tileRole}
       isSelected={isSelected?.(option)}
       gridWidth={gridWidth}
+      isStretched={isStretched}
       onPress={() => onSelect(option)}
     />
   );

@@ -1,3 +1,4 @@
+import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Caption} from '../../../components/AppText';
 import {ErrorText} from '../../../components/ErrorText';
@@ -5,21 +6,28 @@ import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/metrics';
 import {strings} from '../strings';
 import {InfoButton} from './InfoButton';
 
-/** The title row, controls and error of a step. `action` is an element beside the info icon. */
-export function StepFrame({title, description, isOptional, inputs, error, action, children}) {
+/** `action` is an element beside the info icon. */
+const StepHeader = memo(function TitleRow({title, description, isOptional, inputs, action}) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText weight="semibold">
+          {title}
+          {isOptional && <Caption>{`  ${strings.optional}`}</Caption>}
+        </AppText>
+        {description && <Caption>{description}</Caption>}
+      </View>
+      {action}
+      <InfoButton title={title} inputs={inputs} />
+    </View>
+  );
+});
+
+/** The title row, controls and error of a step. */
+export function StepFrame({error, children, ...headerProps}) {
   return (
     <View style={styles.frame}>
-      <View style={styles.header}>
-        <View style={styles.titles}>
-          <AppText weight="semibold">
-            {title}
-            {isOptional && <Caption>{`  ${strings.optional}`}</Caption>}
-          </AppText>
-          {description && <Caption>{description}</Caption>}
-        </View>
-        {action}
-        <InfoButton title={title} inputs={inputs} />
-      </View>
+      <StepHeader {...headerProps} />
       <View style={styles.controls}>
         {children}
         {error && <ErrorText>{error}</ErrorText>}
@@ -30,12 +38,13 @@ export function StepFrame({title, description, isOptional, inputs, error, action
 
 /** A StepFrame for a step with one main field. */
 export function FieldStepFrame({field: {input, isRequired, error}, ...frameProps}) {
+  const inputs = useMemo(() => [input], [input]);
   return (
     <StepFrame
       title={input.label}
       description={input.description}
       isOptional={!isRequired && input.section === 'main'}
-      inputs={[input]}
+      inputs={inputs}
       error={error}
       {...frameProps}
     />

@@ -1,17 +1,20 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {AppText, Caption} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/ThemeProvider';
+import {useCardActions} from '../draft/CardProvider';
 import {useForm} from './FormContext';
 import {hasHelp, InfoButton} from './InfoButton';
 
 const TRACK_WIDTH = 46;
 
 /** The whole row is the switch. Its info icon is a sibling laid over it, since controls must not nest. */
-export function SwitchRow({field: {input, value = false}, isSecondary}) {
+export const SwitchRow = memo(function Row({input, value = false, isSecondary}) {
   const styles = useStyles();
-  const {draftActions, isNarrow} = useForm();
+  const cardActions = useCardActions();
+  const {isNarrow} = useForm();
   const showsInfo = !isSecondary && hasHelp(input);
   return (
     <View style={isSecondary && styles.secondaryContainer}>
@@ -20,7 +23,7 @@ export function SwitchRow({field: {input, value = false}, isSecondary}) {
         aria-label={input.label}
         aria-checked={value}
         accessibilityHint={input.description}
-        onPress={() => draftActions.setAnswer(input.id, !value)}
+        onPress={() => cardActions.setAnswer(input.id, !value)}
         style={[styles.row, isSecondary && styles.secondaryRow, isNarrow && styles.stackedRow]}>
         <View style={isNarrow ? styles.stackedTexts : [styles.texts, showsInfo && styles.textsBesideInfo]}>
           {isSecondary ? <Caption>{input.label}</Caption> : <AppText>{input.label}</AppText>}
@@ -37,7 +40,7 @@ export function SwitchRow({field: {input, value = false}, isSecondary}) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(palette => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 52, paddingVertical: SPACING.sm},

@@ -8,7 +8,7 @@ export function SwitchesStep({fields}) {
   return fields.map((field, index) => (
     <View key={field.input.id} style={field.error && styles.withError}>
       {index > 0 && <Divider />}
-      <SwitchRow field={field} />
+      <SwitchRow input={field.input} value={field.value} />
       {field.error && <ErrorText>{field.error}</ErrorText>}
     </View>
   ));

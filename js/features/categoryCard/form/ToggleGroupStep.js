@@ -1,9 +1,9 @@
-import {useForm} from './FormContext';
+import {useCardActions} from '../draft/CardProvider';
 import {OptionTiles, useTileLayout} from './OptionTiles';
 import {StepFrame} from './StepFrame';
 
 export function ToggleGroupStep({fields}) {
-  const {draftActions} = useForm();
+  const cardActions = useCardActions();
   const inputs = fields.map(field => field.input);
   const layout = useTileLayout(inputs);
   const title = inputs[0].group;
@@ -15,7 +15,7 @@ export function ToggleGroupStep({fields}) {
         layout={layout}
         tileRole="checkbox"
         isSelected={isEnabled}
-        onSelect={input => draftActions.setAnswer(input.id, !isEnabled(input))}
+        onSelect={input => cardActions.setAnswer(input.id, !isEnabled(input))}
       />
     </StepFrame>
   );

@@ -9,14 +9,14 @@ function findStepIndex(steps, inputId) {
 }
 
 /**
- * Returns the `[first, last]` steps to bring into view, or undefined. After an answer these run from the next step to
+ * Returns the `[first, last]` steps to bring into view, or none. After an answer these run from the next step to
  * the next one that blocks the result. Toggles can take further taps, so their own step stays in view.
  */
 export function findStepsToReveal(steps, {inputId, answeredInputId}) {
   const stepIndex = findStepIndex(steps, inputId ?? answeredInputId);
   const step = steps[stepIndex];
   if (!step) {
-    return undefined;
+    return [];
   }
   if (inputId || step.fields.some(isBlockingField)) {
     return [step, step];
@@ -24,7 +24,7 @@ export function findStepsToReveal(steps, {inputId, answeredInputId}) {
   const laterSteps = steps.slice(stepIndex + 1);
   const isToggleAnswer = step.fields.some(({input}) => input.id === answeredInputId && input.kind === 'toggle');
   if (laterSteps.length === 0 || (isToggleAnswer && step.kind !== 'switches')) {
-    return undefined;
+    return [];
   }
   return [
     isToggleAnswer ? step : laterSteps[0],

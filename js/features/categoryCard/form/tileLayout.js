@@ -44,7 +44,9 @@ export function planTileLayout(options, width, scale) {
   const illustratedOptions = options.filter(option => option.illustrationId);
   const allowsGrid = illustratedOptions.length > 1 && illustratedOptions.every(option => !option.description);
   const columnCount = allowsGrid ? getPictureColumnCount(illustratedOptions, width, scale) : 1;
-  const gridOptions = columnCount > 1 ? illustratedOptions : [];
+  // Two columns with an odd tile left over take more height than thumbnail rows.
+  const fillsGrid = columnCount > 2 || (columnCount === 2 && illustratedOptions.length % 2 === 0);
+  const gridOptions = fillsGrid ? illustratedOptions : [];
   const wrappedOptions = options.filter(option => !gridOptions.includes(option));
   return {
     gridOptions,

@@ -1,13 +1,14 @@
-import {useCallback, useEffect, useEffectEvent, useRef} from 'react';
+import {useCallback, useRef} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS} from '../../../theme/metrics';
+import {buildSteps} from './buildSteps';
 import {findStepsToReveal, getRevealOffset, isRangeVisible} from './scrollPlan';
 
 // The viewport has its final height only after the result card has animated.
 const SCROLL_DELAY_MS = ANIMATION_DURATION_MS + 60;
 
-/** Scrolls the form each time `scrollTarget`, `{inputId}` or `{answeredInputId}`, changes. */
-export function useStepScrolling(steps, scrollTarget) {
+/** Returns the props and refs that `scheduleScroll` needs to bring steps into view. */
+export function useStepScrolling() {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
   const stepViewsRef = useRef(new Map());
@@ -18,26 +19,29 @@ export function useStepScrolling(steps, scrollTarget) {
     stepViewsRef.current.set(stepId, view);
   }, []);
 
-  const revealTarget = useEffectEvent(async () => {
-    // A step in a collapsed section has no view.
-    const views = (findStepsToReveal(steps, scrollTarget) ?? []).flatMap(
-      step => stepViewsRef.current.get(step.id) ?? [],
+  function measureView(view) {
+    return new Promise(resolve =>
+      view.measureLayout(contentRef.current, (left, top, width, height) => resolve({top, bottom: top + height})),
     );
-    const measureView = view =>
-      new Promise(resolve =>
-        view.measureLayout(contentRef.current, (left, top, width, height) => resolve({top, bottom: top + height})),
-      );
-    const ranges = await Promise.all(views.map(measureView));
+  }
+
+  async function revealSteps(steps) {
+    // A step in a collapsed section has no view.
+    const ranges = await Promise.all(steps.flatMap(step => stepViewsRef.current.get(step.id) ?? []).map(measureView));
     const range = ranges.length > 0 && {top: ranges[0].top, bottom: ranges.at(-1).bottom};
     if (range && !isRangeVisible(range, viewportRef.current)) {
       scrollViewRef.current?.scrollTo({y: getRevealOffset(range, viewportRef.current), animated: !isMotionReduced});
     }
-  });
+  }
 
-  useEffect(() => {
-    const timeoutId = scrollTarget && setTimeout(() => revealTarget(), SCROLL_DELAY_MS);
+  /** `scrollTarget` is `{inputId}` or `{answeredInputId}`. Returns a function that cancels the scroll. */
+  function scheduleScroll(finding, scrollTarget) {
+    const timeoutId = setTimeout(
+      () => revealSteps(findStepsToReveal(buildSteps(finding), scrollTarget)),
+      SCROLL_DELAY_MS,
+    );
     return () => clearTimeout(timeoutId);
-  }, [scrollTarget]);
+  }
 
   const scrollViewProps = {
     ref: scrollViewRef,
@@ -49,5 +53,5 @@ export function useStepScrolling(steps, scrollTarget) {
       viewportRef.current.offset = nativeEvent.contentOffset.y;
     },
   };
-  return {scrollViewProps, contentRef, registerStepView};
+  return {scrollViewProps, contentRef, registerStepView, scheduleScroll};
 }

@@ -3,23 +3,27 @@ import {Icon} from '../../../components/Icon';
 import {PillButton} from '../../../components/PillButton';
 import {Touchable} from '../../../components/Touchable';
 import {SPACING} from '../../../theme/metrics';
+import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {ResultActions} from './ResultActions';
+import {ResultActions, useResultActions} from './ResultActions';
 import {ResultSummary} from './ResultSummary';
 
 /** The one-row result card: badge, code and Copy. A prompt takes the place of the context line. */
-export function CompactResult({summary, prompt, actions, onExpand}) {
+export function CompactResult({summary, prompt, onExpand}) {
+  const {followPrompt} = useCardActions();
+  const actions = useResultActions();
   return (
     <>
       <View style={styles.row}>
         <Touchable
           aria-label={prompt ? `${summary.title}. ${prompt.title}` : strings.showResult(summary.title)}
-          onPress={summary.isDimmed ? actions.followPrompt : onExpand}
+          onPress={summary.isDimmed ? followPrompt : onExpand}
           style={styles.summary}>
           <ResultSummary
-            summary={{...summary, context: prompt?.title ?? summary.context}}
-            badgeSize="medium"
-            isTitleOnly>
+            {...summary}
+            context={prompt?.title ?? summary.context}
+
+            isCompact>
             <Icon name="chevron-up" color="primary" />
           </ResultSummary>
         </Touchable>
@@ -33,7 +37,7 @@ export function CompactResult({summary, prompt, actions, onExpand}) {
           />
         )}
       </View>
-      {actions.isCopied && <ResultActions actions={actions} showsSave />}
+      {actions.isCopied && <ResultActions {...actions} showsSave />}
     </>
   );
 }

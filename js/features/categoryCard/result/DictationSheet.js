@@ -6,8 +6,9 @@ import {Footer} from '../../../components/Footer';
 import {HeaderTitles} from '../../../components/HeaderTitles';
 import {RiskBadge} from '../../../components/RiskBadge';
 import {listImpressionParagraphs} from '../../../engine/formatExamImpression';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {ResultActions} from './ResultActions';
+import {ResultActions, useResultActions} from './ResultActions';
 
 function Paragraph({paragraph: {text, nextStep, category}, heading}) {
   const nextStepStart = text.includes(nextStep) ? text.lastIndexOf(nextStep) : text.length;
@@ -34,7 +35,9 @@ function Paragraph({paragraph: {text, nextStep, category}, heading}) {
 }
 
 /** The impression in large type, to be read aloud at the workstation. */
-export function DictationSheet({system, draftResult, actions, onDismiss}) {
+export function DictationSheet() {
+  const {system, draftResult} = useCardState();
+  const {closeOverlay} = useCardActions();
   const findingCount = draftResult.findings.length;
   const subtitle =
     findingCount > 1 ? `${system.name} · ${strings.findingCount(findingCount, system.findings.noun)}` : system.name;
@@ -46,10 +49,10 @@ export function DictationSheet({system, draftResult, actions, onDismiss}) {
       header={<HeaderTitles title={strings.impression} subtitle={subtitle} />}
       footer={
         <Footer>
-          <ResultActions actions={actions} />
+          <ResultActions {...useResultActions()} />
         </Footer>
       }
-      onDismiss={onDismiss}>
+      onDismiss={closeOverlay}>
       {listImpressionParagraphs(system, draftResult).map(paragraph => {
         const heading = paragraph.findingName ?? defaultHeading;
         return <Paragraph key={heading} paragraph={paragraph} heading={heading} />;

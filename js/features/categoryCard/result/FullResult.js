@@ -1,19 +1,31 @@
+import {StyleSheet, View} from 'react-native';
 import {TextButton} from '../../../components/TextButton';
+import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
+import {CARD_GAP} from './cardLayout';
+import {NextStep} from './NextStep';
 import {Prompt} from './Prompt';
-import {ResultActions} from './ResultActions';
+import {ResultActions, useResultActions} from './ResultActions';
 import {ResultSummary} from './ResultSummary';
 
-/** `nextStep` is an element. It is left out while the summary is dimmed, since it may not apply. */
-export function FullResult({summary, prompt, actions, nextStep}) {
+/** Stays mounted, but hidden, without a `summary`: the last answer then only has to fill in its texts. */
+export function FullResult({summary, prompt, clampedLineCount}) {
+  const {openWhySheet, followPrompt} = useCardActions();
+  // The next step of a dimmed summary may not apply to the value being typed.
+  const isCurrent = !summary?.isDimmed;
   return (
-    <>
-      <ResultSummary summary={summary}>
-        {!summary.isDimmed && <TextButton label={strings.why} onPress={actions.openWhySheet} />}
+    <View style={summary ? styles.result : styles.hidden}>
+      <ResultSummary {...summary}>
+        {isCurrent && <TextButton label={strings.why} onPress={openWhySheet} />}
       </ResultSummary>
-      {!summary.isDimmed && nextStep}
-      {prompt && <Prompt prompt={prompt} onPress={actions.followPrompt} />}
-      <ResultActions actions={actions} showsSave />
-    </>
+      {isCurrent && <NextStep text={summary?.nextStep} clampedLineCount={clampedLineCount} onShowAll={openWhySheet} />}
+      {summary && prompt && <Prompt prompt={prompt} onPress={followPrompt} />}
+      <ResultActions {...useResultActions()} showsSave />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  result: {gap: CARD_GAP},
+  hidden: {display: 'none'},
+});

@@ -5,7 +5,7 @@ import {RiskBadge} from '../../../components/RiskBadge';
 import {Touchable} from '../../../components/Touchable';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
 import {createStylesHook} from '../../../theme/ThemeProvider';
-import {MAX_FIXED_TEXT_SCALE} from '../../../theme/typography';
+import {MAX_COMPACT_TEXT_SCALE} from '../../../theme/typography';
 
 /**
  * Names what blocks the report, and leads there on a tap. Without `badgeSize` it is a strip under a result summary.
@@ -22,13 +22,13 @@ export function Prompt({prompt, badgeSize, onPress}) {
       {badgeSize && <RiskBadge size={badgeSize} />}
       <View style={styles.filling}>
         <AppText
-          variant={badgeSize ? 'heading' : 'body'}
+          variant={badgeSize && !isError ? 'heading' : 'body'}
           weight="semibold"
           color={isError ? 'error' : 'onSurface'}
-          maxScale={MAX_FIXED_TEXT_SCALE}>
+          maxScale={MAX_COMPACT_TEXT_SCALE}>
           {title}
         </AppText>
-        {badgeSize && !isError && <Caption maxScale={MAX_FIXED_TEXT_SCALE}>{detail}</Caption>}
+        {badgeSize && !isError && <Caption maxScale={MAX_COMPACT_TEXT_SCALE}>{detail}</Caption>}
       </View>
       <Icon name="arrow-up" color={isError ? 'error' : 'primary'} />
     </Touchable>

@@ -3,14 +3,27 @@ import {PillButton} from '../../../components/PillButton';
 import {SPACING} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {useLayout} from '../../../theme/useLayout';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 
 // The width per unit of text scale that "Copy impression" and "Save" need with both icons and labels.
 const MIN_LABELED_WIDTH = 290;
 
+/** Returns the props of ResultActions. A sheet renders in a portal, outside the card's context, and so passes them in. */
+export function useResultActions() {
+  const {copyImpression, startCase, openSaveDialog} = useCardActions();
+  return {
+    canCopy: useCardState(state => state.canCopy),
+    canSave: useCardState(state => state.canSave),
+    isCopied: useCardState(state => state.draft.isCopied),
+    copyImpression,
+    startCase,
+    openSaveDialog,
+  };
+}
+
 /** Copy, then "New case" once copied, and Save when `showsSave`. */
-export function ResultActions({actions, showsSave}) {
-  const {canCopy, canSave, isCopied, copyImpression, startNewCase, openSaveDialog} = actions;
+export function ResultActions({canCopy, canSave, isCopied, copyImpression, startCase, openSaveDialog, showsSave}) {
   const {contentWidth, isWide, isNarrow} = useLayout();
   const isCrowded = contentWidth / useTheme().totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
   return (
@@ -24,7 +37,7 @@ export function ResultActions({actions, showsSave}) {
             isIconOnly={isNarrow}
             onPress={copyImpression}
           />
-          <PillButton label={strings.newCase} onPress={startNewCase} style={styles.filling} />
+          <PillButton label={strings.newCase} onPress={startCase} style={styles.filling} />
         </>
       ) : (
         <PillButton

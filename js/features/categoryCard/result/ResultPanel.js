@@ -1,35 +1,27 @@
 import {StyleSheet} from 'react-native';
 import {Card} from '../../../components/Card';
 import {ScrollBody} from '../../../components/ScrollBody';
-import {SPACING} from '../../../theme/metrics';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {FullResult} from './FullResult';
 import {ImpressionPreview} from './ImpressionPreview';
-import {NextStep} from './NextStep';
 import {PromptRow} from './PromptRow';
 
 /** The result beside the form on a wide screen. */
-export function ResultPanel({system, draftResult, result: {summary, prompt}, actions}) {
+export function ResultPanel() {
+  const {system, draftResult, result} = useCardState();
+  const {openDictation} = useCardActions();
   return (
     <ScrollBody style={styles.panel}>
-      <Card role="region" aria-label={strings.result} style={styles.card}>
-        {summary ? (
-          <FullResult
-            summary={summary}
-            prompt={prompt}
-            actions={actions}
-            nextStep={<NextStep text={summary.nextStep} />}
-          />
-        ) : (
-          <PromptRow prompt={prompt} actions={actions} />
-        )}
+      <Card role="region" aria-label={strings.result}>
+        {!result.summary && <PromptRow prompt={result.prompt} />}
+        <FullResult {...result} />
       </Card>
-      <ImpressionPreview system={system} draftResult={draftResult} onPress={actions.openDictation} />
+      <ImpressionPreview system={system} draftResult={draftResult} onPress={openDictation} />
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {paddingLeft: 0},
-  card: {gap: SPACING.md},
 });

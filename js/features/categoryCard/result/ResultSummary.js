@@ -1,25 +1,37 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText, Caption} from '../../../components/AppText';
 import {SPACING} from '../../../theme/metrics';
-import {MAX_FIXED_TEXT_SCALE} from '../../../theme/typography';
+import {MAX_COMPACT_TEXT_SCALE, MAX_FIXED_TEXT_SCALE} from '../../../theme/typography';
 import {AnimatedBadge} from './AnimatedBadge';
 
-/** The badge and title of a `describeResult` summary, with its label and risk line unless `isTitleOnly`. */
-export function ResultSummary({summary, isTitleOnly, badgeSize = 'large', children}) {
+// A code with many modifiers has no space to wrap at, and stays whole only when it is not enlarged.
+const LONG_CODE_PATTERN = /\S{13}/;
+
+/** The badge and title of a `describeResult` summary, with its label and risk line unless `isCompact`. */
+export function ResultSummary({badgeText, riskLevel, context, title, label, riskText, isDimmed, isCompact, children}) {
+  const maxScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_FIXED_TEXT_SCALE;
   return (
-    <View style={[styles.summary, summary.isDimmed && styles.dimmed]} aria-disabled={summary.isDimmed}>
-      <AnimatedBadge text={summary.badgeText} riskLevel={summary.riskLevel} size={badgeSize} />
+    <View style={styles.summary}>
+      <View aria-hidden style={isDimmed && styles.dimmed}>
+        <AnimatedBadge text={badgeText} riskLevel={riskLevel} size={isCompact ? 'medium' : 'large'} />
+      </View>
       <View accessible style={styles.texts}>
-        {summary.context && (
-          <Caption weight="semibold" color="primary" maxScale={MAX_FIXED_TEXT_SCALE}>
-            {summary.context}
+        {context && (
+          <Caption weight="semibold" color={isDimmed && isCompact ? 'error' : 'primary'} maxScale={maxScale}>
+            {context}
           </Caption>
         )}
-        <AppText role="heading" aria-level={2} variant="heading" maxScale={MAX_FIXED_TEXT_SCALE}>
-          {summary.title}
-        </AppText>
-        {!isTitleOnly && <Caption maxScale={MAX_FIXED_TEXT_SCALE}>{summary.label}</Caption>}
-        {!isTitleOnly && <Caption maxScale={MAX_FIXED_TEXT_SCALE}>{summary.riskText}</Caption>}
+        <View aria-disabled={isDimmed} style={isDimmed && styles.dimmed}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="heading"
+            maxScale={LONG_CODE_PATTERN.test(title) ? 1 : maxScale}>
+            {title}
+          </AppText>
+          {!isCompact && <Caption maxScale={maxScale}>{label}</Caption>}
+          {!isCompact && <Caption maxScale={maxScale}>{riskText}</Caption>}
+        </View>
       </View>
       {children}
     </View>
@@ -28,6 +40,6 @@ export function ResultSummary({summary, isTitleOnly, badgeSize = 'large', childr
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  dimmed: {opacity: 0.45},
+  dimmed: {opacity: 0.5},
   texts: {flex: 1},
 });

@@ -5,34 +5,35 @@ import {LARGE_BADGE_SIZE} from '../../../components/RiskBadge';
 import {ANIMATION_DURATION_MS, RADIUS, SPACING} from '../../../theme/metrics';
 import {createStylesHook, useTheme} from '../../../theme/ThemeProvider';
 import {useLayout} from '../../../theme/useLayout';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {CARD_GAP, CARD_TOP_PADDING, planNextStepLineCount} from './cardLayout';
+import {CARD_GAP, CARD_TOP_PADDING, planCardLayout} from './cardLayout';
 import {CompactResult} from './CompactResult';
 import {FullResult} from './FullResult';
-import {ClampedNextStep} from './NextStep';
 import {PromptRow} from './PromptRow';
 
-function CardContent({result, actions}) {
-  const {summary, prompt} = result;
+function CardContent() {
+  const result = useCardState(state => state.result);
+  const {openWhySheet} = useCardActions();
   const layout = useLayout();
   const {totalScale} = useTheme();
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
-  if (!summary) {
-    return <PromptRow prompt={prompt} actions={actions} isCompact={isKeyboardOpen} />;
-  }
-  const lineCount = planNextStepLineCount(result, layout, totalScale);
-  if (isKeyboardOpen || lineCount === undefined) {
-    const expandCard = lineCount === undefined ? actions.openWhySheet : Keyboard.dismiss;
-    return <CompactResult summary={summary} prompt={prompt} actions={actions} onExpand={expandCard} />;
-  }
-  const nextStep = (
-    <ClampedNextStep text={summary.nextStep} availableLineCount={lineCount} onShowAll={actions.openWhySheet} />
+  const {summary, prompt} = result;
+  const plan = summary ? planCardLayout(result, layout, totalScale) : {};
+  const isCompact = isKeyboardOpen || plan.isCompact;
+  return (
+    <>
+      {!summary && <PromptRow prompt={prompt} isCompact={isCompact} />}
+      {summary && isCompact && (
+        <CompactResult {...result} onExpand={plan.isCompact ? openWhySheet : Keyboard.dismiss} />
+      )}
+      <FullResult summary={isCompact ? undefined : summary} prompt={prompt} clampedLineCount={plan.clampedLineCount} />
+    </>
   );
-  return <FullResult summary={summary} prompt={prompt} actions={actions} nextStep={nextStep} />;
 }
 
 /** The content changes in the frame of the answer; the card's height then follows it. */
-export function StickyResultCard(contentProps) {
+export function StickyResultCard() {
   const styles = useStyles();
   const {bottomPadding} = useLayout();
   const height = useSharedValue(CARD_TOP_PADDING + LARGE_BADGE_SIZE + bottomPadding);
@@ -47,7 +48,7 @@ export function StickyResultCard(contentProps) {
           aria-label={strings.result}
           onLayout={followContentHeight}
           style={[styles.content, {paddingBottom: bottomPadding}]}>
-          <CardContent {...contentProps} />
+          <CardContent />
         </View>
       </Animated.View>
     </KeyboardStickyView>

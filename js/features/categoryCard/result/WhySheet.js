@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import {AnswerRow} from '../../../components/AnswerRow';
 import {AppText} from '../../../components/AppText';
 import {BottomSheet} from '../../../components/BottomSheet';
@@ -10,13 +11,15 @@ import {SectionTitle} from '../../../components/SectionTitle';
 import {SourceCard} from '../../../components/SourceCard';
 import {explainResult} from '../../../engine/explainResult';
 import {findChanges} from '../../../engine/findChanges';
+import {SPACING} from '../../../theme/metrics';
 import {useLayout} from '../../../theme/useLayout';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {describeChange} from './describeChange';
 import {summarizeFinding} from './describeResult';
 import {ImpressionPreview} from './ImpressionPreview';
 import {NextStep} from './NextStep';
-import {ResultActions} from './ResultActions';
+import {ResultActions, useResultActions} from './ResultActions';
 import {ResultSummary} from './ResultSummary';
 
 function RowSection({title, rows}) {
@@ -32,14 +35,18 @@ function RowSection({title, rows}) {
 
 function renderChangeRow(change, currentCategory) {
   const {title, detail} = describeChange(change, currentCategory);
-  const badge = <RiskBadge text={change.category.badgeText} riskLevel={change.category.riskLevel} />;
+  const badge = (
+    <RiskBadge text={change.category.badgeText} riskLevel={change.category.riskLevel} style={styles.badge} />
+  );
   return <ListRow key={title} accessible title={title} subtitle={detail} trailing={badge} />;
 }
 
 const renderReasonRow = reason => <AnswerRow key={reason.input.id} {...reason} />;
 const renderTextRow = text => <ListRow key={text} title={text} />;
 
-export function WhySheet({system, draftResult, finding, actions, onDismiss}) {
+export function WhySheet() {
+  const {system, draftResult, finding} = useCardState();
+  const {openDictation, closeOverlay} = useCardActions();
   const {isNarrow, isShort} = useLayout();
   const summary = summarizeFinding(system, draftResult, finding);
   const {reasons, adjustments, notes} = useMemo(() => explainResult(system, finding), [system, finding]);
@@ -48,15 +55,13 @@ export function WhySheet({system, draftResult, finding, actions, onDismiss}) {
   return (
     <BottomSheet
       label={strings.whyThisCategory}
-      header={
-        <ResultSummary summary={summary} isTitleOnly={hasSmallHeader} badgeSize={hasSmallHeader ? 'medium' : 'large'} />
-      }
+      header={<ResultSummary {...summary} isCompact={hasSmallHeader} />}
       footer={
         <Footer>
-          <ResultActions actions={actions} showsSave />
+          <ResultActions {...useResultActions()} showsSave />
         </Footer>
       }
-      onDismiss={onDismiss}>
+      onDismiss={closeOverlay}>
       <Card>
         {hasSmallHeader && <AppText color="onSurfaceVariant">{`${summary.label}. ${summary.riskText}.`}</AppText>}
         <NextStep text={summary.nextStep} />
@@ -69,10 +74,14 @@ export function WhySheet({system, draftResult, finding, actions, onDismiss}) {
         title={strings.whatWouldChangeIt}
         rows={changes.map(change => renderChangeRow(change, finding.category))}
       />
-      <ImpressionPreview system={system} draftResult={draftResult} onPress={actions.openDictation} />
+      <ImpressionPreview system={system} draftResult={draftResult} onPress={openDictation} />
       <RowSection title={strings.notes} rows={notes.map(renderTextRow)} />
       <SectionTitle>{strings.source}</SectionTitle>
       <SourceCard edition={finding.edition} />
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: {marginVertical: -SPACING.xs, marginLeft: 'auto'},
+});

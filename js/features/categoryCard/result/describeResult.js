@@ -50,19 +50,19 @@ function describePrompt(system, finding, findingCount) {
 }
 
 /**
- * Returns `{summary, prompt, canCopy}` for the result card. `summary` is the exam category, or else that of the
+ * Returns `{summary, prompt}` for the result card. `summary` is the exam category, or else that of the
  * active finding. `prompt` names what blocks the report. At least one of the two is present.
  */
 export function describeResult(system, draftResult, activeFinding) {
   const {findings, blockingFinding, overall} = draftResult;
   if (overall) {
-    return {summary: summarizeOverall(system, overall), canCopy: true};
+    return {summary: summarizeOverall(system, overall)};
   }
   const summary = activeFinding.category && summarizeFinding(system, draftResult, activeFinding);
   if (activeFinding.status !== 'complete') {
-    return {summary, prompt: describePrompt(system, activeFinding, findings.length), canCopy: false};
+    return {summary, prompt: describePrompt(system, activeFinding, findings.length)};
   }
   const isBlockedByOther = blockingFinding && blockingFinding !== activeFinding;
   const prompt = isBlockedByOther ? describePrompt(system, blockingFinding, findings.length) : undefined;
-  return {summary, prompt, canCopy: !blockingFinding};
+  return {summary, prompt};
 }

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Caption} from '../../../components/AppText';
 import {ListCard} from '../../../components/Card';
@@ -8,6 +9,9 @@ import {getPackSystemName, getPackTitle} from '../packTitles';
 import {PRACTICE_RUN_LENGTH} from '../progress/attempts';
 import {strings} from '../strings';
 import {PackRow} from './PackRow';
+
+// Enough rows to fill the first frame; the rest follow in an interruptible render.
+const INITIAL_ROW_COUNT = 9;
 
 function describePack(pack, systemName) {
   const title = pack.isPractice ? systemName : getPackTitle(pack);
@@ -37,11 +41,12 @@ function BestScore({progress: {bestPercentage, resumableAttempt}}) {
 
 export function PackList({title, packs, progressByPackId, onOpen}) {
   const {systemsById} = useContent();
+  const rowCount = useDeferredValue(packs.length, INITIAL_ROW_COUNT);
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
       <ListCard>
-        {packs.map(pack => (
+        {packs.slice(0, rowCount).map(pack => (
           <PackRow
             key={pack.id}
             pack={pack}

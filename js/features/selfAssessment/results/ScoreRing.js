@@ -33,7 +33,14 @@ export function ScoreRing({percentage}) {
 }
 
 const styles = StyleSheet.create({
-  container: {width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center'},
+  container: {
+    width: SIZE,
+    height: SIZE,
+    marginTop: 12,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   // The arc starts at the top.
   ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
 });

@@ -1,12 +1,14 @@
-import {useState, useSyncExternalStore} from 'react';
+import {createContext, useContext, useState, useSyncExternalStore} from 'react';
 import {useSetSnackbar} from '../../../components/Snackbar';
 import {useContent} from '../../../content/ContentProvider';
 import {createExam} from '../../../engine/exam';
-import {createDraftStore} from './createDraftStore';
+import {createCardStore} from './createCardStore';
 import {createDraft} from './draftTransitions';
 import {useInterruptedDrafts} from './InterruptedDraftsProvider';
 import {useDraftRecovery} from './useDraftRecovery';
 import {createWorksheetDraft} from './worksheetRecords';
+
+const CardContext = createContext();
 
 function createInitialDraft(system, {draft, worksheet, inputs}, interruptedDrafts) {
   if (worksheet) {
@@ -18,17 +20,25 @@ function createInitialDraft(system, {draft, worksheet, inputs}, interruptedDraft
   return draft ?? interruptedDrafts.get(system.id) ?? createDraft(system.id);
 }
 
-/** Holds the draft of the card that the route `params` open. */
-export function useDraft(navigation, params) {
+/** Holds the card that the route `params` open. Each part subscribes by itself, so an answer renders few of them. */
+export function CardProvider({navigation, params, children}) {
   const {systemsById} = useContent();
   const interruptedDrafts = useInterruptedDrafts();
   const setSnackbar = useSetSnackbar();
   const [store] = useState(() => {
     const initialDraft = createInitialDraft(systemsById.get(params.systemId), params, interruptedDrafts);
-    return createDraftStore(initialDraft, systemsById, setSnackbar);
+    return createCardStore(initialDraft, systemsById, setSnackbar);
   });
-  const {draft, formCount} = useSyncExternalStore(store.subscribe, store.getState);
-  const system = systemsById.get(draft.systemId);
-  useDraftRecovery(navigation, system, draft);
-  return {system, draft, formKey: `${formCount}:${draft.activeIndex}`, draftActions: store.actions};
+  useDraftRecovery(navigation, store);
+  return <CardContext value={store}>{children}</CardContext>;
+}
+
+/** `selectState` must return a part of the state or a primitive, not a new object. */
+export function useCardState(selectState = state => state) {
+  const store = useContext(CardContext);
+  return useSyncExternalStore(store.subscribe, () => selectState(store.getState()));
+}
+
+export function useCardActions() {
+  return useContext(CardContext).actions;
 }

@@ -1,0 +1,86 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import {Keyboard} from 'react-native';
+import {formatExamImpression, formatFindingName} from '../../../engine/formatExamImpression';
+import {createObservableState} from '../../../storage/createObservableState';
+import {strings} from '../strings';
+import {deriveCardState} from './deriveCardState';
+import * as transitions from './draftTransitions';
+
+/**
+ * Returns the external store of an open card, with stable `actions`. Its state is that of `deriveCardState`, the names
+ * of the open `overlays`, and `formCount`, which rises whenever the form must start over at its top.
+ */
+export function createCardStore(initialDraft, systemsById, setSnackbar) {
+  const deriveState = draft => deriveCardState(systemsById.get(draft.systemId), draft);
+  const {getState, setState, subscribe} = createObservableState({
+    ...deriveState(initialDraft),
+    overlays: [],
+    formCount: 0,
+  });
+  const getNextDraft = (transition, ...parameters) => transition(getState().system, getState().draft, ...parameters);
+
+  function applyTransition(transition, ...parameters) {
+    setState(deriveState(getNextDraft(transition, ...parameters)));
+  }
+
+  /** Hides a pending Undo, which would now discard this change. */
+  function applyChange(transition, ...parameters) {
+    setSnackbar(null);
+    applyTransition(transition, ...parameters);
+  }
+
+  function replaceDraft(draft) {
+    Keyboard.dismiss();
+    setState({...deriveState({...draft, scrollTarget: undefined}), overlays: [], formCount: getState().formCount + 1});
+  }
+
+  function replaceDraftWithUndo(draft, message) {
+    const previousDraft = getNextDraft(transitions.endEdits);
+    replaceDraft(draft);
+    if (transitions.hasAnswers(previousDraft)) {
+      setSnackbar({message, actionLabel: strings.undo, onAction: () => replaceDraft(previousDraft)});
+    }
+  }
+
+  const actions = {
+    setAnswer(inputId, value) {
+      Keyboard.dismiss();
+      applyChange(transitions.setAnswer, inputId, value);
+    },
+    typeNumber: (inputId, text) => applyChange(transitions.typeNumber, inputId, text),
+    submitAnswer: inputId => applyTransition(transitions.submitAnswer, inputId),
+    endEdits: () => applyTransition(transitions.endEdits),
+    selectFinding: findingIndex => applyTransition(transitions.selectFinding, findingIndex),
+    followPrompt() {
+      const {findingIndex, inputId} = getState().result.prompt;
+      Keyboard.dismiss();
+      applyTransition(transitions.selectFinding, findingIndex, inputId);
+    },
+    addFinding() {
+      const {maxCount, noun} = getState().system.findings;
+      if (getState().draft.exam.findingInputs.length < maxCount) {
+        applyChange(transitions.addFinding);
+      } else {
+        setSnackbar({message: strings.findingLimit(maxCount, noun)});
+      }
+    },
+    removeFinding() {
+      const findingName = formatFindingName(getState().system, getState().finding.number);
+      replaceDraftWithUndo(getNextDraft(transitions.removeFinding), strings.findingRemoved(findingName));
+    },
+    startCase(systemId = getState().system.id) {
+      replaceDraftWithUndo(transitions.createDraft(systemId), strings.answersCleared(getState().system.name));
+    },
+    copyImpression() {
+      Keyboard.dismiss();
+      Clipboard.setString(formatExamImpression(getState().system, getState().draftResult));
+      applyTransition(transitions.markCopied);
+    },
+    markSaved: worksheet => applyTransition(transitions.markSaved, worksheet),
+    openWhySheet: () => setState({overlays: ['why']}),
+    openDictation: () => setState({overlays: [...new Set([...getState().overlays, 'dictation'])]}),
+    openSaveDialog: () => setState({overlays: ['save']}),
+    closeOverlay: () => setState({overlays: getState().overlays.slice(0, -1)}),
+  };
+  return {getState, subscribe, actions};
+}
