@@ -21,6 +21,9 @@ export const SAMPLE_INPUTS = {
   bonerads: {modality: 'radiograph', margin: 'ib', periostealReaction: 'none', endostealErosion: 'moderate'},
 };
 
+/** The systems whose samples are the five cases in `docs/performance.md`. */
+export const REFERENCE_SYSTEM_IDS = ['lungrads', 'tirads', 'lirads', 'pirads', 'cadrads'];
+
 export function buildWorksheet(system, fields) {
   const {inputs = SAMPLE_INPUTS[system.id], updatedAt = moment().toISOString()} = fields;
   const {categoryCode, displayCode, riskLevel} = evaluateCategory(system, inputs).category ?? {};

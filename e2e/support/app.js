@@ -61,3 +61,12 @@ export function tapButton(page, name) {
 export function readClipboard(page) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
+
+export async function dragLocator(locator, offsetX, offsetY) {
+  const {mouse} = locator.page();
+  await locator.hover();
+  const {x, y, width, height} = await locator.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, {steps: 20});
+  await mouse.up();
+}

@@ -1,7 +1,7 @@
 import {getSystem} from '../../dev/bundledContent';
 import {findOption} from '../../js/engine/inputValues';
 import {strings} from '../../js/features/categoryCard/strings';
-import {getControl, tapButton, tapControl, tapLocator} from './app';
+import {getControl, tapButton, tapLocator} from './app';
 
 export function getResultCard(page) {
   return page.getByRole('region', {name: 'Result'});

@@ -20,9 +20,9 @@ function isDisplacedDoubleTap(press) {
 export function Touchable({role = 'button', onPress, style, ...pressableProps}) {
   const controlId = useId();
 
-  function handlePress({timeStamp, nativeEvent}) {
+  function handlePress({nativeEvent}) {
     // A press from a hardware keyboard has no position.
-    const press = {controlId, time: timeStamp, x: nativeEvent?.pageX, y: nativeEvent?.pageY};
+    const press = {controlId, time: Date.now(), x: nativeEvent?.pageX, y: nativeEvent?.pageY};
     if (!isDisplacedDoubleTap(press)) {
       previousPress = press;
       onPress();

@@ -1,7 +1,5 @@
 import {listReferenceEntries} from './referenceEntries';
 
-const KIND_ORDER = ['system', 'category', 'modifier', 'term'];
-
 const indexBySystem = new WeakMap();
 
 /** Returns the lowercase words of `text`, separated by single spaces. */
@@ -58,6 +56,14 @@ function matchDetails(indexItem, wordPatterns) {
   return wordPatterns.every(pattern => pattern.test(indexItem.fullText)) ? {rank: Number.MAX_SAFE_INTEGER} : undefined;
 }
 
+/** Among equally good matches, a system comes first, and a title comes before a synonym. */
+function getTieRank({entry, matchedName}) {
+  if (entry.kind === 'system') {
+    return 0;
+  }
+  return matchedName === entry.title ? 1 : 2;
+}
+
 function searchIndex(index, rawQuery, includesDetails) {
   const query = normalizeText(rawQuery.normalize('NFKD').replace(/[\u0300-\u036f]/g, ''));
   if (query === '') {
@@ -65,7 +71,6 @@ function searchIndex(index, rawQuery, includesDetails) {
   }
   const wordPatterns = query.split(' ').map(word => new RegExp(`(^| )${buildSpacingPattern(word)}`));
   const matchers = createNameMatchers(query, wordPatterns);
-  const getKindRank = result => KIND_ORDER.indexOf(result.entry.kind);
   return index
     .flatMap(indexItem => {
       const sharesWord = wordPatterns.some(pattern => pattern.test(indexItem.nameText));
@@ -73,7 +78,7 @@ function searchIndex(index, rawQuery, includesDetails) {
         (sharesWord && matchNames(indexItem, matchers)) || (includesDetails && matchDetails(indexItem, wordPatterns));
       return match ? [{system: indexItem.system, entry: indexItem.entry, ...match}] : [];
     })
-    .sort((first, second) => first.rank - second.rank || getKindRank(first) - getKindRank(second));
+    .sort((first, second) => first.rank - second.rank || getTieRank(first) - getTieRank(second));
 }
 
 /**

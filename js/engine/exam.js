@@ -2,7 +2,9 @@ import {filterInputs, getValueError} from './inputValues';
 
 // An exam is `{examInputs, findingInputs}`: the inputs that all findings share, and one record of inputs per finding.
 
-export const EMPTY_EXAM = {examInputs: {}, findingInputs: [{}]};
+export function createEmptyExam(findingCount) {
+  return {examInputs: {}, findingInputs: Array.from({length: findingCount}, () => ({}))};
+}
 
 export function isExamInput(system, inputId) {
   return system.findings?.examInputIds.includes(inputId) ?? false;

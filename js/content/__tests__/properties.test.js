@@ -33,19 +33,24 @@ function listTextDefects(text) {
     .map(([defectName]) => `${defectName}: ${text}`);
 }
 
-/** Tries every single change to seeded samples, and continues from each change that reaches another rule. */
-function listUnreachedRuleIds(system) {
-  const unreachedRuleIds = new Set(system.rules.map(rule => rule.id));
+/**
+ * Returns the `targets` that `listReachedTargets(evaluation)` never returns. It tries every single change to seeded
+ * samples, and continues from each change that reaches another target.
+ */
+function listUnreachedTargets(system, targets, listReachedTargets) {
+  const unreachedTargets = new Set(targets);
+  const removeReachedTargets = inputs =>
+    listReachedTargets(evaluateCategory(system, inputs)).filter(target => unreachedTargets.delete(target));
   const changes = system.inputs.flatMap(input =>
     [undefined, ...listBoundaryValues(system, input)].map(value => ({[input.id]: value})),
   );
   const stack = fc.sample(createAllInputsArbitrary(system), {...PROPERTY_OPTIONS, numRuns: 2000});
-  while (unreachedRuleIds.size > 0 && stack.length > 0) {
+  while (unreachedTargets.size > 0 && stack.length > 0) {
     const sample = stack.pop();
     const neighbors = changes.map(change => ({...sample, ...change}));
-    stack.push(...neighbors.filter(inputs => unreachedRuleIds.delete(evaluateCategory(system, inputs).rule?.id)));
+    stack.push(...neighbors.filter(inputs => removeReachedTargets(inputs).length > 0));
   }
-  return [...unreachedRuleIds];
+  return [...unreachedTargets];
 }
 
 describe.each(systems)('$id', system => {
@@ -75,7 +80,15 @@ describe.each(systems)('$id', system => {
   });
 
   test('every rule is reachable', () => {
-    expect(listUnreachedRuleIds(system)).toEqual([]);
+    expect(listUnreachedTargets(system, system.rules, ({rule}) => [rule])).toEqual([]);
+  });
+
+  test('every constraint can be violated', () => {
+    const listMessages = records => records.map(record => record.message);
+
+    expect(listUnreachedTargets(system, listMessages(system.constraints), ({errors}) => listMessages(errors))).toEqual(
+      [],
+    );
   });
 
   test('hidden values do not affect the result', () => {

@@ -16,7 +16,7 @@ function FindingTab({name, category, isSelected, ...touchableProps}) {
   return (
     <Touchable
       role="tab"
-      aria-label={`${name}, ${category?.displayName ?? strings.incomplete}`}
+      aria-label={`${name}, ${category?.badgeText ?? strings.incomplete}`}
       aria-selected={isSelected}
       style={[styles.tab, isSelected && styles.selectedTab]}
       {...touchableProps}>

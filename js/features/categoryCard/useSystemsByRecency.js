@@ -1,4 +1,4 @@
-import {useEffect, useMemo} from 'react';
+import {useEffect, useEffectEvent, useMemo} from 'react';
 import {useContent} from '../../content/ContentProvider';
 import {MAX_RECENT_SYSTEM_COUNT} from '../../storage/recordSchemas';
 import {useSettings, useUpdateSettings} from '../../storage/SettingsProvider';
@@ -13,12 +13,12 @@ export function useSystemsByRecency(currentSystemId) {
     [currentSystemId, recentSystems],
   );
 
+  // The user did not ask for this write, and reporting its failure would replace the Undo of a system switch.
+  const saveRecentIds = useEffectEvent(() => updateSettings({recentSystems: recentIds}).catch(() => {}));
+
   useEffect(() => {
-    if (recentSystems[0] !== currentSystemId) {
-      // The user did not ask for this write, and reporting its failure would replace the Undo of a system switch.
-      updateSettings({recentSystems: recentIds}).catch(() => {});
-    }
-  }, [currentSystemId, recentIds, recentSystems, updateSettings]);
+    saveRecentIds();
+  }, [currentSystemId]);
 
   return useMemo(
     () =>

@@ -13,24 +13,20 @@ const MIN_TWO_COLUMN_WIDTH = 250;
 function SystemCard({system, isFullWidth, onPress}) {
   const styles = useStyles();
   const subtitle = system.isAvailable ? system.scope : strings.contentUnavailable;
-  const icon = <IconTile organIconId={system.iconId} icon="alert-circle-outline" />;
-  const version = <Caption>{system.contentVersion}</Caption>;
   return (
     <Touchable
       aria-label={`${system.name}, ${subtitle}, ${system.contentVersion}`}
       disabled={!system.isAvailable}
       onPress={onPress}
       style={[styles.card, isFullWidth && styles.fullWidthCard]}>
-      <View style={styles.top}>
-        {icon}
-        {!isFullWidth && version}
-      </View>
+      <IconTile organIconId={system.iconId} icon="alert-circle-outline" />
       <View style={styles.texts}>
         <AppText variant="heading">{system.name}</AppText>
         <Caption color={system.isAvailable ? 'onSurfaceVariant' : 'error'}>
           {isFullWidth ? `${subtitle} · ${system.contentVersion}` : subtitle}
         </Caption>
       </View>
+      {!isFullWidth && <Caption style={styles.version}>{system.contentVersion}</Caption>}
     </Touchable>
   );
 }
@@ -59,6 +55,6 @@ const useStyles = createStylesHook(palette => ({
     backgroundColor: palette.surface,
   },
   fullWidthCard: {flexBasis: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  top: {flexDirection: 'row', justifyContent: 'space-between'},
+  version: {position: 'absolute', top: SPACING.md, right: 14},
   texts: {flexShrink: 1},
 }));

@@ -15,7 +15,7 @@ function createInitialDraft(system, {draft, worksheet, inputs}, interruptedDraft
     return createWorksheetDraft(system, worksheet);
   }
   if (inputs) {
-    return {...createDraft(system.id), exam: createExam(system, [inputs])};
+    return createDraft(system.id, createExam(system, [inputs]));
   }
   return draft ?? interruptedDrafts.get(system.id) ?? createDraft(system.id);
 }

@@ -1,6 +1,6 @@
 import {evaluateCategory} from '../../../engine/evaluateCategory';
 import {clearHiddenValues} from '../../../engine/evaluateExam';
-import {createExam, EMPTY_EXAM, getFindingInputs, setExamValue} from '../../../engine/exam';
+import {createEmptyExam, createExam, getFindingInputs, setExamValue} from '../../../engine/exam';
 import {filterInputs, isAnswered} from '../../../engine/inputValues';
 import {parseNumber} from '../../../engine/parseNumber';
 
@@ -8,8 +8,9 @@ import {parseNumber} from '../../../engine/parseNumber';
  * A draft is the state of an open card. `edits` has the shape of an exam and holds, per number input, the
  * `{text, fallbackValue, error, unitChoices}` of text that is being typed or has not been accepted.
  */
-export function createDraft(systemId) {
-  return {systemId, exam: EMPTY_EXAM, edits: EMPTY_EXAM, activeIndex: 0, hasUnsavedChanges: false, isCopied: false};
+export function createDraft(systemId, exam = createEmptyExam(1)) {
+  const edits = createEmptyExam(exam.findingInputs.length);
+  return {systemId, exam, edits, activeIndex: 0, hasUnsavedChanges: false, isCopied: false};
 }
 
 export function hasAnswers({exam, edits}) {

@@ -12,6 +12,9 @@ export function useDraftRecovery(navigation, store) {
   const setSnackbar = useSetSnackbar();
   const {hasAccess} = useEntitlement();
 
+  // Withdraws the Undo of an earlier card, which cannot replace this one.
+  useEffect(() => setSnackbar(null), [setSnackbar]);
+
   useEffect(() => {
     const {draft} = store.getState();
     if (interruptedDrafts.get(draft.systemId) === draft) {

@@ -45,5 +45,5 @@ export function createWorksheetDraft(system, worksheet) {
   const knownRecords = supportedRecords.map(inputs => dropUnknownInputs(system, inputs));
   const exam = clearHiddenValues(system, createExam(system, knownRecords));
   const droppedCount = countAnswers(savedRecords) - countAnswers([exam.examInputs, ...exam.findingInputs]);
-  return {...createDraft(system.id), exam, worksheet, notice: buildNotice(system, worksheet, exam, droppedCount)};
+  return {...createDraft(system.id, exam), worksheet, notice: buildNotice(system, worksheet, exam, droppedCount)};
 }

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {TextButton} from '../../../components/TextButton';
 import {findOption} from '../../../engine/inputValues';
@@ -23,7 +23,10 @@ export function ChoiceStep({fields: [field]}) {
   const layout = useTileLayout(options);
 
   function selectOption(option) {
-    setIsChanging(false);
+    if (isChanging) {
+      // The new value arrives in a deferred render; collapsing sooner would show the old one.
+      startTransition(() => setIsChanging(false));
+    }
     cardActions.setAnswer(input.id, option === selectedOption && !isRequired ? undefined : option.value);
   }
 

@@ -71,6 +71,7 @@ export function DropdownStep({fields: [field]}) {
       <Touchable aria-label={`${input.label}: ${selectedOption.label}`} onPress={openMenu}>
         <PaperThemeProvider theme={unanimatedTheme}>
           <Dropdown
+            ref={dropdownRef}
             hideMenuHeader
             // The app draws edge to edge, so window coordinates already include the status bar.
             statusBarHeight={0}

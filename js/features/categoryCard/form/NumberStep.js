@@ -31,7 +31,7 @@ function NumberField({field: {input, value, edit, error, isComputed}, isBlank}) 
       hasError={Boolean(error)}
       suffix={showsCentimeters ? `${input.unit} ${formatCentimeters(value)}` : input.unit}
       value={isBlank ? '' : text}
-      onChangeText={text => cardActions.typeNumber(input.id, text)}
+      onChangeText={typedText => cardActions.typeNumber(input.id, typedText)}
       onSubmitEditing={() => cardActions.submitAnswer(input.id)}
       onBlur={cardActions.endEdits}
     />

@@ -9,7 +9,7 @@ import {createStylesHook} from '../../../theme/ThemeProvider';
 import {useForm} from './FormContext';
 import {isFullWidthOption, PICTURE_TILE_PADDING} from './tileLayout';
 
-const THUMBNAIL_WIDTH = 64;
+const THUMBNAIL_WIDTH = 62;
 const MAX_PICTURE_WIDTH = 90;
 
 /** One option or toggle. `gridWidth` makes it a picture tile. `role` is 'radio', 'checkbox' or 'button'. */
@@ -60,6 +60,7 @@ export function OptionTile({option, role, isSelected, gridWidth, isStretched, on
     );
   }
 
+  const stacksPoints = isNarrow || Boolean(illustrationId);
   const thumbnail = illustrationId && <Illustration illustrationId={illustrationId} width={THUMBNAIL_WIDTH} />;
   return (
     <Touchable
@@ -84,9 +85,9 @@ export function OptionTile({option, role, isSelected, gridWidth, isStretched, on
             {description}
           </AppText>
         )}
-        {isNarrow && points}
+        {stacksPoints && points}
       </View>
-      {!isNarrow && points}
+      {!stacksPoints && points}
       {role === 'checkbox' && (
         <Icon
           name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -113,7 +114,7 @@ const useStyles = createStylesHook(palette => ({
   stretched: {flexGrow: 1},
   narrowTile: {gap: SPACING.xs, paddingLeft: SPACING.sm, paddingRight: SPACING.sm},
   fullWidth: {width: '100%'},
-  withThumbnail: {gap: SPACING.md, paddingLeft: 6, paddingVertical: 6},
+  withThumbnail: {paddingLeft: 6, paddingVertical: 6},
   texts: {flexGrow: 1, flexShrink: 1},
   pictureTile: {paddingTop: PICTURE_TILE_PADDING, paddingBottom: 6},
   widePictureTile: {paddingTop: 6, paddingHorizontal: PICTURE_TILE_PADDING},

@@ -1,0 +1,25 @@
+import {Keyboard} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {getControl, pressButton} from '../../../../jest/app';
+import {getResultCard, launchCard} from '../../../../jest/categoryCard';
+
+beforeEach(async () => {
+  useKeyboardState.mockImplementation(selectState => selectState({isVisible: true, height: 300}));
+  await launchCard('lungrads');
+});
+
+test('the result card leaves out the next step', () => {
+  expect(getResultCard().queryByText(/Low-dose CT/)).toBeNull();
+});
+
+test('the result card still offers Copy', () => {
+  expect(getControl('button', 'Copy impression')).toBeEnabled();
+});
+
+test('a tap on the result card closes the keyboard, which expands the card', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Lung-RADS 3. Show result');
+
+  expect(dismissKeyboard).toHaveBeenCalled();
+});
