@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {BackHandler} from 'react-native';
+import {BackHandler, View} from 'react-native';
 import {advanceTime, pressButton} from '../../jest/app';
 import {getResultCard, launchCard} from '../../jest/categoryCard';
 
@@ -41,12 +41,15 @@ test('Back closes only the top of two sheets', async () => {
 });
 
 test('Back closes an open dropdown and stays on the card', async () => {
+  // Paper's Menu opens only once it has a size.
+  View.prototype.measureInWindow.mockImplementation(onMeasured => onMeasured(0, 0, 300, 48));
   await launchCard('cadrads');
   await pressButton('Report details');
   await pressButton(/: Not set$/);
 
   await pressBack();
 
+  expect(screen.queryByRole('radio', {name: 'LAD'})).toBeNull();
   expect(getResultCard().getByText('CAD-RADS 3/P2')).toBeOnTheScreen();
 });
 

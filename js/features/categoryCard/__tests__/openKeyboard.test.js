@@ -3,6 +3,8 @@ import {useKeyboardState} from 'react-native-keyboard-controller';
 import {getControl, pressButton} from '../../../../jest/app';
 import {getResultCard, launchCard} from '../../../../jest/categoryCard';
 
+const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
 beforeEach(async () => {
   useKeyboardState.mockImplementation(selectState => selectState({isVisible: true, height: 300}));
   await launchCard('lungrads');
@@ -17,7 +19,7 @@ test('the result card still offers Copy', () => {
 });
 
 test('a tap on the result card closes the keyboard, which expands the card', async () => {
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  dismissKeyboard.mockClear();
 
   await pressButton('Lung-RADS 3. Show result');
 
