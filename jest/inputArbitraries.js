@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {evaluateCategory} from '../js/engine/evaluateCategory';
 import {listThresholds} from '../js/engine/findChanges';
 import {filterInputs, getValueError} from '../js/engine/inputValues';
-import {roundToTenth} from '../js/engine/numbers';
+import {getValueBelow} from '../js/engine/numbers';
 
 export const PROPERTY_OPTIONS = {seed: 20270108, numRuns: 300};
 
@@ -14,8 +14,7 @@ export function listBoundaryValues(system, input) {
   if (input.kind !== 'number') {
     return input.options?.map(option => option.value) ?? [false, true];
   }
-  const resolution = input.isInteger ? 1 : 0.1;
-  const thresholdValues = listThresholds(system, input.id).flatMap(value => [roundToTenth(value - resolution), value]);
+  const thresholdValues = listThresholds(system, input.id).flatMap(value => [getValueBelow(input, value), value]);
   return [input.min, ...thresholdValues, input.max].filter(value => !getValueError(input, value));
 }
 

@@ -6,12 +6,12 @@ export const asyncStorage = createAsyncStorage(DATABASE_NAME);
 
 const originalMethods = {...asyncStorage};
 
-export function repairStorage() {
+export function restoreStorageMethods() {
   Object.assign(asyncStorage, originalMethods);
 }
 
-/** Makes every call of `methodName` reject until `repairStorage`. */
-export function breakStorage(methodName) {
+/** Makes every call of `methodName` reject until `restoreStorageMethods`. */
+export function mockStorageFailure(methodName) {
   asyncStorage[methodName] = () => Promise.reject(new Error(`${methodName} failed`));
 }
 
@@ -31,6 +31,6 @@ export async function readStoredRecords(keyPrefix) {
 }
 
 afterEach(async () => {
-  repairStorage();
+  restoreStorageMethods();
   await asyncStorage.clear();
 });

@@ -4,7 +4,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {EntitlementProvider} from './billing/EntitlementProvider';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ModalHost} from './components/ModalHost';
-import {SnackbarProvider} from './components/Snackbar';
+import {SnackbarProvider} from './components/SnackbarProvider';
 import {ContentProvider} from './content/ContentProvider';
 import {InterruptedDraftsProvider} from './features/categoryCard/draft/InterruptedDraftsProvider';
 import {AppNavigator} from './navigation/AppNavigator';
@@ -21,7 +21,6 @@ function SettingsThemeProvider({children}) {
   );
 }
 
-// Sheets and dialogs render inside ThemeProvider's portal host, so the state that they use is provided above it.
 function StateProviders({billing, children}) {
   return (
     <ContentProvider>

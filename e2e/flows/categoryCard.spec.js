@@ -19,7 +19,7 @@ const EXPECTED_IMPRESSIONS = {
 test.beforeEach(({page}) => launchApp(page));
 
 Object.entries(EXPECTED_IMPRESSIONS).forEach(([systemId, expectedImpression]) => {
-  test(`a ${systemId} case ends on the clipboard`, async ({page}) => {
+  test(`a ${systemId} case copies its impression`, async ({page}) => {
     await enterCase(page, systemId, SAMPLE_INPUTS[systemId]);
 
     await tapButton(page, 'Copy impression');

@@ -1,6 +1,6 @@
 import {expect} from '@playwright/test';
 import axe from 'axe-core';
-import {runScene, SCENES} from '../scenes';
+import {runScenario, SCENARIOS} from '../scenarios';
 import {test} from '../support/app';
 import {listLayoutDefects} from '../support/layoutDefects';
 
@@ -35,12 +35,12 @@ const CHECKS = [
 ];
 
 CHECKS.forEach(({colorScheme, title, textScale = 1, listDefects}) => {
-  SCENES.forEach(([sceneName, scene]) => {
-    test(`${sceneName} ${title}`, async ({page}) => {
+  SCENARIOS.forEach(([scenarioName, scenario]) => {
+    test(`${scenarioName} ${title}`, async ({page}) => {
       await page.emulateMedia({colorScheme});
       await page.addInitScript(axe.source);
 
-      await runScene(scene, page, {textScale}, async stateName => {
+      await runScenario(scenario, page, {textScale}, async stateName => {
         expect.soft(await page.evaluate(listDefects), stateName).toEqual([]);
       });
     });

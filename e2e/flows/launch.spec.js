@@ -12,7 +12,7 @@ test('the disclaimer shows on a fresh install, and Home after acceptance and a r
   await expect(getControl(page, 'heading', 'Stratum RADS')).toBeVisible();
 });
 
-test('after Delete all and a relaunch, the disclaimer leads to a Home without saved data', async ({page}) => {
+test('after Delete all and a relaunch, the disclaimer navigates to a Home without saved data', async ({page}) => {
   await launchApp(page, {
     worksheets: [buildWorksheet(getSystem('tirads'), {label: 'Test 1'})],
     attempts: [buildAttempt(getPack('tiradsPitfalls'), {score: 7})],

@@ -2,7 +2,7 @@ import {expect} from '@playwright/test';
 import {getPack} from '../../dev/bundledContent';
 import {buildAttempt} from '../../dev/sampleData';
 import {getText, launchApp, relaunchApp, tapButton, test} from '../support/app';
-import {giveAnswers, openPack} from '../support/quiz';
+import {submitAnswers, openPack} from '../support/quiz';
 
 const pack = getPack('lungradsSizeThresholds');
 const {answers} = buildAttempt(pack, {score: 7});
@@ -14,15 +14,20 @@ test.beforeEach(async ({page}) => {
   await openPack(page, pack);
 });
 
-test('7 of 10 correct shows 70% and the 3 missed questions', async ({page}) => {
-  await giveAnswers(page, pack, answers);
+test('7 of 10 correct shows 70%', async ({page}) => {
+  await submitAnswers(page, pack, answers);
 
   await expect(getText(page, '70%')).toBeVisible();
+});
+
+test('Results lists the 3 missed questions', async ({page}) => {
+  await submitAnswers(page, pack, answers);
+
   await expect(getMissedQuestions(page)).toHaveCount(3);
 });
 
 test('Review missed holds the missed questions', async ({page}) => {
-  await giveAnswers(page, pack, answers);
+  await submitAnswers(page, pack, answers);
   await tapButton(page, 'Back to packs');
 
   await tapButton(page, 'Review missed 3 questions');
@@ -31,7 +36,7 @@ test('Review missed holds the missed questions', async ({page}) => {
 });
 
 test('a relaunch resumes at the same question', async ({page}) => {
-  await giveAnswers(page, pack, answers.slice(0, 4));
+  await submitAnswers(page, pack, answers.slice(0, 4));
   await relaunchApp(page);
 
   await openPack(page, pack);

@@ -3,7 +3,7 @@ import {getPack} from '../../dev/bundledContent';
 import {buildAttempt, SAMPLE_INPUTS} from '../../dev/sampleData';
 import {getControl, getText, launchApp, tapButton, test} from '../support/app';
 import {enterCase, getResultCard, openSystem} from '../support/categoryCard';
-import {giveAnswers, openPack} from '../support/quiz';
+import {submitAnswers, openPack} from '../support/quiz';
 
 test('after the trial has expired, a system card opens the Paywall', async ({page}) => {
   await launchApp(page, {query: 'billing=expired'});
@@ -13,16 +13,23 @@ test('after the trial has expired, a system card opens the Paywall', async ({pag
   await expect(getControl(page, 'button', 'Subscribe')).toBeEnabled();
 });
 
-test('starting a trial opens the card, and Settings shows Trial', async ({page}) => {
-  await launchApp(page, {query: 'billing=none'});
-  await openSystem(page, 'lirads');
+test.describe('after starting a trial', () => {
+  test.beforeEach(async ({page}) => {
+    await launchApp(page, {query: 'billing=none'});
+    await openSystem(page, 'lirads');
+    await tapButton(page, 'Subscribe with 7 days free');
+  });
 
-  await tapButton(page, 'Subscribe with 7 days free');
-  await getResultCard(page).waitFor();
-  await tapButton(page, 'Back');
-  await tapButton(page, 'Settings');
+  test('the card opens', async ({page}) => {
+    await expect(getResultCard(page)).toBeVisible();
+  });
 
-  await expect(getText(page, 'Trial')).toBeVisible();
+  test('Settings shows Trial', async ({page}) => {
+    await tapButton(page, 'Back');
+    await tapButton(page, 'Settings');
+
+    await expect(getText(page, 'Trial')).toBeVisible();
+  });
 });
 
 test('offline, every system and a quiz work without a network request', async ({page, context}) => {
@@ -38,7 +45,7 @@ test('offline, every system and a quiz work without a network request', async ({
     await tapButton(page, 'Back');
   }
   await openPack(page, pack);
-  await giveAnswers(page, pack, buildAttempt(pack, {score: 10}).answers);
+  await submitAnswers(page, pack, buildAttempt(pack, {score: 10}).answers);
   await getText(page, '100%').waitFor();
 
   expect(requestUrls).toEqual([]);

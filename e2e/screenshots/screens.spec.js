@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {runScene, SCENES} from '../scenes';
+import {runScenario, SCENARIOS} from '../scenarios';
 import {test} from '../support/app';
 import {listLayoutDefects} from '../support/layoutDefects';
 
@@ -38,17 +38,19 @@ VARIANTS.forEach(({name, viewport, insets, theme, textScale}) => {
   test.describe(name, () => {
     test.use({viewport, colorScheme: theme});
 
-    SCENES.forEach(([sceneName, scene]) => {
-      test(sceneName, async ({page}) => {
+    SCENARIOS.forEach(([scenarioName, scenario]) => {
+      test(scenarioName, async ({page}) => {
         const session = await page.context().newCDPSession(page);
         await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
 
-        await runScene(scene, page, {textScale}, async (stateName, {scrolls}) => {
+        await runScenario(scenario, page, {textScale}, async (stateName, {scrolls}) => {
           expect.soft(await page.evaluate(listLayoutDefects), stateName).toEqual([]);
           let hasNextPage = true;
           for (let pageIndex = 0; hasNextPage; pageIndex += 1) {
             hasNextPage = scrolls && (await page.evaluate(scrollToPage, pageIndex));
-            await page.screenshot({path: `${OUTPUT_DIRECTORY}/${name}/${sceneName}-${stateName}-${pageIndex + 1}.png`});
+            await page.screenshot({
+              path: `${OUTPUT_DIRECTORY}/${name}/${scenarioName}-${stateName}-${pageIndex + 1}.png`,
+            });
           }
         });
       });

@@ -17,7 +17,7 @@ export const test = baseTest.extend({
   },
 });
 
-export async function waitForApp(page) {
+async function waitForApp(page) {
   await page.getByRole('button').first().waitFor();
 }
 

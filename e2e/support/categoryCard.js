@@ -23,7 +23,7 @@ export function getAnswerControl(page, input, value) {
   return getControl(scope, 'radio', findOption(input, value).label);
 }
 
-async function revealAnswer(page, input, value) {
+async function expandToAnswer(page, input, value) {
   const collapsedSection = page.getByRole('button', {name: strings.sectionTitles[input.section], expanded: false});
   if (input.section !== 'main' && (await collapsedSection.isVisible())) {
     await tapLocator(collapsedSection);
@@ -38,7 +38,7 @@ async function revealAnswer(page, input, value) {
 /** Answers unanswered inputs of the open card, in step order. */
 export async function enterInputs(page, systemId, inputs) {
   for (const input of getSystem(systemId).inputs.filter(({id}) => id in inputs)) {
-    await revealAnswer(page, input, inputs[input.id]);
+    await expandToAnswer(page, input, inputs[input.id]);
     await tapLocator(getAnswerControl(page, input, inputs[input.id]));
     if (input.kind === 'number') {
       await page.keyboard.type(`${inputs[input.id]}\n`);

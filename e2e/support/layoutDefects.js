@@ -2,8 +2,9 @@
 export function listLayoutDefects() {
   const MIN_TARGET_SIZE = 44;
   const isShown = element => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
-  const scrollsSideways = element =>
-    Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+  const hasHorizontalScrollAncestor = element =>
+    Boolean(element) &&
+    (getComputedStyle(element).overflowX === 'auto' || hasHorizontalScrollAncestor(element.parentElement));
 
   const roles = ['button', 'radio', 'checkbox', 'switch', 'tab', 'link'];
   const controls = document.querySelectorAll(['input', ...roles.map(role => `[role="${role}"]`)].join());
@@ -26,7 +27,10 @@ export function listLayoutDefects() {
       range.setEnd(node, word.index + word[0].length);
       if (range.getClientRects().length > 1) {
         defects.push(`Broken word: ${word[0]}`);
-      } else if (range.getBoundingClientRect().right > window.innerWidth && !scrollsSideways(node.parentElement)) {
+      } else if (
+        range.getBoundingClientRect().right > window.innerWidth &&
+        !hasHorizontalScrollAncestor(node.parentElement)
+      ) {
         defects.push(`Outside the screen: ${word[0]}`);
       }
     }

@@ -6,7 +6,7 @@ export async function openPack(page, pack) {
 }
 
 /** Gives the `answers` of an attempt, each followed by Next. */
-export async function giveAnswers(page, pack, answers) {
+export async function submitAnswers(page, pack, answers) {
   for (const {questionId, chosenIndex} of answers) {
     await tapControl(page, 'radio', pack.questionsById.get(questionId).options[chosenIndex]);
     await tapButton(page, /^(Next|See results)$/);

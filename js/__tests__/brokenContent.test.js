@@ -15,7 +15,7 @@ test('a system that fails validation is unavailable on Home', async () => {
   expect(getControl('button', /^PI-RADS, Content unavailable/)).toBeDisabled();
 });
 
-test('the other systems work', async () => {
+test('evaluates a valid system when another fails validation', async () => {
   await launchCard('lungrads');
 
   expect(getResultCard().getByText('Lung-RADS 3')).toBeOnTheScreen();
@@ -35,7 +35,7 @@ test('a pack that fails validation is unavailable', async () => {
   expect(getControl('button', 'Major features')).toBeDisabled();
 });
 
-test('the other packs work', async () => {
+test('opens a valid pack when another fails validation', async () => {
   await launchApp();
   await pressButton('Self-Assessment');
 

@@ -18,7 +18,7 @@ test('shows a message in place of a screen that throws', () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
-test('leads back to Home', async () => {
+test('navigates back to Home', async () => {
   await pressButton('Back to Home');
 
   expect(screen.getByRole('heading', {name: 'Stratum RADS'})).toBeOnTheScreen();

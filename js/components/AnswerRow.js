@@ -1,16 +1,8 @@
 import {StyleSheet, View} from 'react-native';
-import {findOption} from '../engine/inputValues';
-import {formatQuantity} from '../engine/numbers';
 import {SPACING} from '../theme/metrics';
 import {AppText} from './AppText';
+import {formatAnswer} from './formatAnswer';
 import {strings} from './strings';
-
-export function formatAnswer(input, value) {
-  if (input.kind === 'toggle') {
-    return value ? strings.yes : strings.no;
-  }
-  return input.kind === 'choice' ? findOption(input, value).label : formatQuantity(value, input.unit);
-}
 
 /** An input's label and its answer, side by side where they fit. */
 export function AnswerRow({input, value, points, isDense}) {

@@ -10,7 +10,7 @@ import {useModalRegistration} from './ModalHost';
 const MAX_WIDTH = 400;
 
 /** Open while mounted. A portal renders `children` one commit late, so they must hold any text input state. */
-export function AppDialog({title, onDismiss, children}) {
+export function AppDialog({title, ignoresBackdropPress, onDismiss, children}) {
   const {contentWidth, height} = useLayout();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => (state.isVisible ? state.height : 0));
@@ -20,10 +20,12 @@ export function AppDialog({title, onDismiss, children}) {
     <Portal>
       <Dialog
         visible
+        dismissable={!ignoresBackdropPress}
+        dismissableBackButton
         onDismiss={onDismiss}
         style={[styles.dialog, {width: Math.min(contentWidth, MAX_WIDTH), marginBottom: keyboardHeight}]}>
-        <ScrollView role="dialog" aria-label={title} keyboardShouldPersistTaps="handled" style={{maxHeight}}>
-          <View style={styles.content}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={[styles.contentSized, {maxHeight}]}>
+          <View role="dialog" aria-label={title} style={styles.content}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>
@@ -41,6 +43,7 @@ export function DialogActions({children}) {
 
 const styles = StyleSheet.create({
   dialog: {alignSelf: 'center', marginHorizontal: 0, marginTop: 0, borderRadius: RADIUS.sheet},
+  contentSized: {flexGrow: 0},
   content: {gap: SPACING.md, padding: SPACING.xl, paddingTop: 0},
   actions: {gap: SPACING.sm, marginTop: SPACING.xs},
 });

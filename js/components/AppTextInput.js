@@ -6,7 +6,7 @@ import {useTextStyle} from './AppText';
 /** An unframed text input that fills its row. */
 export function AppTextInput({variant = 'body', maxScale, ...inputProps}) {
   const {palette} = useTheme();
-  const {textStyle, maxFontSizeMultiplier} = useTextStyle({variant, maxScale, color: 'onSurface'});
+  const {textStyle, allowFontScaling} = useTextStyle({variant, maxScale, color: 'onSurface'});
   // A `lineHeight` misaligns single-line input text on iOS.
   const {color, fontFamily, fontSize} = textStyle;
   return (
@@ -16,7 +16,7 @@ export function AppTextInput({variant = 'body', maxScale, ...inputProps}) {
       cursorColor={palette.primary}
       disableFullscreenUI
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      allowFontScaling={allowFontScaling}
       placeholderTextColor={palette.onSurfaceVariant}
       style={[styles.input, {color, fontFamily, fontSize}]}
       {...inputProps}

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {Keyboard, View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {Modal, Portal} from 'react-native-paper';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
@@ -9,7 +9,7 @@ import {createStylesHook} from '../theme/ThemeProvider';
 import {useLayout} from '../theme/useLayout';
 import {IconButton} from './IconButton';
 import {useModalRegistration} from './ModalHost';
-import {ScrollBody} from './ScrollBody';
+import {useScrollBodyProps} from './ScrollBody';
 import {strings} from './strings';
 
 const ENTRY_OFFSET = 120;
@@ -31,7 +31,6 @@ function SheetPanel({label, header, footer, isFullHeight, onDismiss, children}) 
   });
 
   useEffect(() => {
-    Keyboard.dismiss();
     offset.set(withTiming(0, TIMING));
   }, [offset]);
 
@@ -49,7 +48,9 @@ function SheetPanel({label, header, footer, isFullHeight, onDismiss, children}) 
         </GestureDetector>
         <IconButton icon="close" label={strings.close} onPress={onDismiss} style={styles.closeButton} />
       </View>
-      <ScrollBody hasFooter={Boolean(footer)}>{children}</ScrollBody>
+      <ScrollView {...useScrollBodyProps({hasFooter: Boolean(footer)})} style={!isFullHeight && styles.contentSized}>
+        {children}
+      </ScrollView>
       {footer}
     </Animated.View>
   );
@@ -58,6 +59,7 @@ function SheetPanel({label, header, footer, isFullHeight, onDismiss, children}) 
 /** Open while mounted. Back, the backdrop, the close button and a downward drag of `header` call `onDismiss`. */
 export function BottomSheet(panelProps) {
   const styles = useStyles();
+  const width = Math.min(useLayout().width, MAX_CONTENT_WIDTH);
   useModalRegistration();
   return (
     <Portal>
@@ -66,7 +68,7 @@ export function BottomSheet(panelProps) {
         overlayAccessibilityLabel={strings.dismiss}
         onDismiss={panelProps.onDismiss}
         style={styles.wrapper}
-        contentContainerStyle={styles.container}>
+        contentContainerStyle={[styles.container, {width}]}>
         <SheetPanel {...panelProps} />
       </Modal>
     </Portal>
@@ -75,15 +77,14 @@ export function BottomSheet(panelProps) {
 
 const useStyles = createStylesHook(palette => ({
   wrapper: {justifyContent: 'flex-end', marginBottom: 0, overflow: 'hidden'},
-  container: {alignItems: 'center', pointerEvents: 'box-none', shadowOpacity: 0},
+  container: {alignSelf: 'center', shadowOpacity: 0},
   panel: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.background,
     boxShadow: `0 0 0 1px ${palette.outlineVariant}`,
   },
+  contentSized: {flexGrow: 0},
   dragArea: {paddingVertical: SPACING.sm},
   handle: {
     alignSelf: 'center',

@@ -9,13 +9,13 @@ export function EmptyState({icon, title, body, actionLabel, onAction, isTopAlign
   return (
     <View style={[styles.container, !isTopAligned && styles.centered]}>
       <IconTile icon={icon} size={80} />
-      <AppText role="heading" aria-level={2} variant="title" style={[styles.text, styles.spaced]}>
+      <AppText role="heading" aria-level={2} variant="title" style={[styles.text, styles.topMargin]}>
         {title}
       </AppText>
       <AppText color="onSurfaceVariant" style={styles.text}>
         {body}
       </AppText>
-      {onAction && <PillButton label={actionLabel} onPress={onAction} style={[styles.action, styles.spaced]} />}
+      {onAction && <PillButton label={actionLabel} onPress={onAction} style={[styles.action, styles.topMargin]} />}
     </View>
   );
 }
@@ -24,6 +24,6 @@ const styles = StyleSheet.create({
   container: {alignItems: 'center', gap: SPACING.sm, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xl},
   centered: {flexGrow: 1, justifyContent: 'center', paddingBottom: 80},
   text: {maxWidth: '100%', textAlign: 'center'},
-  spaced: {marginTop: SPACING.md},
+  topMargin: {marginTop: SPACING.md},
   action: {paddingHorizontal: SPACING.xl},
 });

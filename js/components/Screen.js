@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {MAX_CONTENT_WIDTH} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeProvider';
-import {SnackbarSlot} from './Snackbar';
+import {SnackbarSlot} from './SnackbarSlot';
 
 /** The frame of every route. The snackbar sits above `footer`, which pads the bottom inset itself. */
 export function Screen({header, footer, maxWidth = MAX_CONTENT_WIDTH, children}) {

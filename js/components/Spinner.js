@@ -1,4 +1,4 @@
-import {ActivityIndicator, StyleSheet} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
 import {strings} from './strings';
@@ -6,17 +6,12 @@ import {strings} from './strings';
 export function Spinner({label = strings.loading}) {
   const {palette} = useTheme();
   return (
-    <ActivityIndicator
-      accessible
-      role="progressbar"
-      aria-label={label}
-      size="large"
-      color={palette.primary}
-      style={styles.spinner}
-    />
+    <View accessible role="progressbar" aria-label={label} style={styles.spinner}>
+      <ActivityIndicator aria-hidden size="large" color={palette.primary} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spinner: {flexGrow: 1, padding: SPACING.xl},
+  spinner: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xl},
 });

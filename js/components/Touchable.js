@@ -6,7 +6,7 @@ const DOUBLE_TAP_RADIUS = 20;
 
 let previousPress;
 
-/** Returns true for the second tap of a double tap that lands on a control which has moved under the finger. */
+/** Returns true when `press` follows the previous one closely in time and position but has another `controlId`. */
 function isDisplacedDoubleTap(press) {
   return (
     previousPress !== undefined &&

@@ -63,7 +63,8 @@ function LabelForm({initialLabel = '', actions, onDismiss}) {
 /** `actions` is an array of `{title, saveLabel}`. The dialog closes when `saveLabel(label)` resolves. */
 export function WorksheetLabelDialog({title, ...formProps}) {
   return (
-    <AppDialog title={title} onDismiss={formProps.onDismiss}>
+    // A tap outside the dialog to hide the keyboard must not discard the label.
+    <AppDialog title={title} ignoresBackdropPress onDismiss={formProps.onDismiss}>
       <LabelForm {...formProps} />
     </AppDialog>
   );

@@ -1,7 +1,16 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
 
 const DEBOUNCE_MS = 600;
+
+function announceMessage(message) {
+  if (Platform.OS === 'ios') {
+    // Without `queue`, VoiceOver interrupts the label of the control that was just activated.
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, {queue: true});
+  } else {
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+}
 
 /** Has the screen reader speak `message` once it has stopped changing. Live regions do nothing on iOS. */
 export function useAnnouncement(message) {
@@ -9,7 +18,7 @@ export function useAnnouncement(message) {
     if (!message) {
       return undefined;
     }
-    const timeoutId = setTimeout(() => AccessibilityInfo.announceForAccessibility(message), DEBOUNCE_MS);
+    const timeoutId = setTimeout(() => announceMessage(message), DEBOUNCE_MS);
     return () => clearTimeout(timeoutId);
   }, [message]);
 }

@@ -1,5 +1,5 @@
 import {Linking} from 'react-native';
-import {useSetSnackbar} from './Snackbar';
+import {useSetSnackbar} from './SnackbarProvider';
 import {strings} from './strings';
 
 export function useOpenLink() {

@@ -1,5 +1,5 @@
 import {useUpdateSettings} from '../storage/SettingsProvider';
-import {useSetSnackbar} from './Snackbar';
+import {useSetSnackbar} from './SnackbarProvider';
 import {strings} from './strings';
 
 /** Returns `saveSettings(changes)`, which reports a failed write and offers to retry it. */
@@ -11,7 +11,7 @@ export function useSaveSettings() {
       setSnackbar({
         message: strings.settingNotSaved,
         actionLabel: strings.retry,
-        onAction: () => saveSettings(changes),
+        onAction: () => saveSettings({}),
       }),
     );
   };

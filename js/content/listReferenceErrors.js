@@ -52,11 +52,16 @@ function declareInputs(system, checker) {
 
 function checkDerivedValues(system, checker) {
   system.derivedValues.forEach(({id, kind, inputIds = [], rows = []}) => {
-    const owner = `Derived value "${id}"`;
+    const errorPrefix = `Derived value "${id}"`;
     const conditions = rows.map(row => row.when);
     const values = listValues(rows);
-    conditions.forEach(condition => checker.checkCondition(owner, condition));
-    checker.checkIds(owner, 'inputId', inputIds, kind === 'difference' ? getNumericIds(checker) : checker.operandsById);
+    conditions.forEach(condition => checker.checkCondition(errorPrefix, condition));
+    checker.checkIds(
+      errorPrefix,
+      'inputId',
+      inputIds,
+      kind === 'difference' ? getNumericIds(checker) : checker.operandsById,
+    );
     checker.operandsById.set(id, {
       isNumeric: values.every(value => typeof value === 'number'),
       values,
@@ -69,18 +74,18 @@ function checkDerivedValues(system, checker) {
 function checkInputs(system, checker) {
   const earlierNumberIds = new Set();
   system.inputs.forEach((input, stepIndex) => {
-    const owner = `Input "${input.id}"`;
-    checker.checkCondition(owner, input.visibleWhen);
-    checker.checkCondition(owner, input.requiredWhen);
-    input.helpNotes?.forEach(helpNote => checker.checkCondition(owner, helpNote.when));
-    checker.checkIds(owner, 'definitionId', input.definitionIds, system.definitionsById);
-    checker.checkIds(owner, 'parentInputId', input.parentInputId && [input.parentInputId], system.inputsById);
-    checker.checkIds(owner, 'earlier number input', input.meanOf, earlierNumberIds);
+    const errorPrefix = `Input "${input.id}"`;
+    checker.checkCondition(errorPrefix, input.visibleWhen);
+    checker.checkCondition(errorPrefix, input.requiredWhen);
+    input.helpNotes?.forEach(helpNote => checker.checkCondition(errorPrefix, helpNote.when));
+    checker.checkIds(errorPrefix, 'definitionId', input.definitionIds, system.definitionsById);
+    checker.checkIds(errorPrefix, 'parentInputId', input.parentInputId && [input.parentInputId], system.inputsById);
+    checker.checkIds(errorPrefix, 'earlier number input', input.meanOf, earlierNumberIds);
     if (getLastStepIndex(checker, listOperandIds([input.visibleWhen])) >= stepIndex) {
-      checker.errors.push(`${owner} has a visibleWhen that depends on the same or a later input`);
+      checker.errors.push(`${errorPrefix} has a visibleWhen that depends on the same or a later input`);
     }
     if (input.min >= input.max) {
-      checker.errors.push(`${owner} has min ${input.min}, which is not below max ${input.max}`);
+      checker.errors.push(`${errorPrefix} has min ${input.min}, which is not below max ${input.max}`);
     }
     if (input.kind === 'number') {
       earlierNumberIds.add(input.id);
@@ -92,14 +97,14 @@ function checkDecisionConditions(system, checker) {
   system.editions.forEach(edition => checker.checkCondition(`Edition "${edition.id}"`, edition.when));
   system.modifiers.forEach(modifier => checker.checkCondition(`Modifier "${modifier.id}"`, modifier.when));
   system.rules.forEach(rule => {
-    const owner = `Rule "${rule.id}"`;
-    checker.checkCondition(owner, rule.when);
-    checker.checkIds(owner, 'categoryCode', [rule.categoryCode], system.categoriesByCode);
+    const errorPrefix = `Rule "${rule.id}"`;
+    checker.checkCondition(errorPrefix, rule.when);
+    checker.checkIds(errorPrefix, 'categoryCode', [rule.categoryCode], system.categoriesByCode);
   });
   [...system.constraints, ...(system.findings?.constraints ?? [])].forEach(constraint => {
-    const owner = `Constraint "${constraint.message}"`;
-    checker.checkCondition(owner, constraint.when);
-    checker.checkIds(owner, 'inputId', [constraint.inputId], system.inputsById);
+    const errorPrefix = `Constraint "${constraint.message}"`;
+    checker.checkCondition(errorPrefix, constraint.when);
+    checker.checkIds(errorPrefix, 'inputId', [constraint.inputId], system.inputsById);
   });
 }
 
@@ -112,12 +117,12 @@ function declareResultFields(system, checker) {
 
 function checkReportTexts(system, checker) {
   system.phrases.forEach(phrase => {
-    const owner = `Phrase "${phrase.id}"`;
+    const errorPrefix = `Phrase "${phrase.id}"`;
     [phrase, ...(phrase.rows ?? [])].forEach(({when, template}) => {
-      checker.checkCondition(owner, when);
-      checker.checkTemplate(owner, template);
+      checker.checkCondition(errorPrefix, when);
+      checker.checkTemplate(errorPrefix, template);
     });
-    checker.checkPlaceholders(owner, phrase.inputIds);
+    checker.checkPlaceholders(errorPrefix, phrase.inputIds);
     checker.placeholderIds.add(phrase.id);
   });
   [...system.adjustments, ...system.notes].forEach(({when, text}) => {
@@ -141,14 +146,20 @@ function checkEditionIds(system, checker) {
 function checkFindings({findings, inputsById, categoriesByCode}, checker) {
   const {rankOrder, routineCategoryCodes, overall} = findings;
   const overallCodes = overall ? [...overall.alwaysNextStepFor, ...overall.indexCategoryCodes] : [];
-  const owner = 'system.findings';
-  checker.checkIds(owner, 'inputId', findings.examInputIds, inputsById);
-  checker.checkIds(owner, 'numeric tieBreakerId', findings.tieBreakerIds, getNumericIds(checker));
-  checker.checkIds(owner, 'categoryCode', [...rankOrder, ...routineCategoryCodes, ...overallCodes], categoriesByCode);
-  checker.checkIds('categories', 'rankOrder entry', [...categoriesByCode.keys()], new Set(rankOrder));
-  findings.countRules.forEach(countRule => checker.checkCondition(owner, countRule.when));
-  checker.checkTemplate(owner, findings.findingTemplate);
-  checker.checkTemplate(owner, findings.closingTemplate);
+  const errorPrefix = 'system.findings';
+  checker.checkIds(errorPrefix, 'inputId', findings.examInputIds, inputsById);
+  checker.checkIds(errorPrefix, 'numeric tieBreakerId', findings.tieBreakerIds, getNumericIds(checker));
+  checker.checkIds(
+    errorPrefix,
+    'categoryCode',
+    [...rankOrder, ...routineCategoryCodes, ...overallCodes],
+    categoriesByCode,
+  );
+  const unrankedCodes = [...categoriesByCode.keys()].filter(categoryCode => !rankOrder.includes(categoryCode));
+  checker.errors.push(...unrankedCodes.map(categoryCode => `findings.rankOrder omits categoryCode "${categoryCode}"`));
+  findings.countRules.forEach(countRule => checker.checkCondition(errorPrefix, countRule.when));
+  checker.checkTemplate(errorPrefix, findings.findingTemplate);
+  checker.checkTemplate(errorPrefix, findings.closingTemplate);
 }
 
 /** Returns a message for each duplicate, unknown or forward reference in a system whose shape is valid. */

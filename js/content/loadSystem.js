@@ -1,3 +1,4 @@
+import {belongsToEdition} from './belongsToEdition';
 import {listReferenceErrors} from './listReferenceErrors';
 import {parseContent, readText} from './schemaParts';
 import {systemSourceSchema} from './systemSchema';
@@ -8,11 +9,6 @@ function indexBy(records, fieldName) {
 
 function sortBy(records, fieldName) {
   return records.sort((first, second) => first[fieldName] - second[fieldName]);
-}
-
-/** Returns true when a category, modifier reference or definition belongs to `edition`. */
-export function belongsToEdition(record, edition) {
-  return record.editionIds?.includes(edition.id) ?? true;
 }
 
 function getCategoryName(category, editions) {

@@ -13,8 +13,14 @@ const questionSchema = v.pipe(
     explanation: textSchema,
     tag: v.picklist(QUESTION_TAGS),
   }),
-  v.check(({options, correctIndex}) => correctIndex in options, 'correctIndex is not an index of options'),
-  v.check(({options}) => new Set(options).size === options.length, 'options has a duplicate'),
+  v.check(
+    ({options, correctIndex}) => correctIndex in options,
+    ({input}) => `correctIndex ${input.correctIndex} is not an index of ${input.options.length} options`,
+  ),
+  v.check(
+    ({options}) => new Set(options).size === options.length,
+    ({input}) => `options ${JSON.stringify(input.options)} has a duplicate`,
+  ),
 );
 
 export const packSchema = v.strictObject({

@@ -10,30 +10,32 @@ function acceptsValue(operand, op, value) {
 
 /**
  * Collects reference errors. An id must be declared before a condition or template uses it, so declaring records in
- * evaluation order also finds forward references. `owner` names the record in each message.
+ * evaluation order also finds forward references. `errorPrefix` names the record in each message.
  */
 export function createReferenceChecker() {
   const errors = [];
   const operandsById = new Map();
   const placeholderIds = new Set();
 
-  function checkComparison(owner, {inputId, op, value}) {
+  function checkComparison(errorPrefix, {inputId, op, value}) {
     const operand = operandsById.get(inputId);
     if (!operand) {
-      errors.push(`${owner} references unknown or later inputId "${inputId}"`);
+      errors.push(`${errorPrefix} references unknown or later inputId "${inputId}"`);
     } else if (Array.isArray(value) !== (op === 'in')) {
-      errors.push(`${owner} must compare "${inputId}" with an array if and only if op is "in"`);
+      errors.push(`${errorPrefix} must compare "${inputId}" with an array if and only if op is "in"`);
     } else if (!(op === 'in' ? value : [value]).every(item => acceptsValue(operand, op, item))) {
-      errors.push(`${owner} compares "${inputId}" (op "${op}") with unknown value ${JSON.stringify(value)}`);
+      errors.push(`${errorPrefix} compares "${inputId}" (op "${op}") with unknown value ${JSON.stringify(value)}`);
     }
   }
 
-  function checkIds(owner, fieldName, ids, knownIds) {
-    ids?.filter(id => !knownIds.has(id)).forEach(id => errors.push(`${owner} references unknown ${fieldName} "${id}"`));
+  function checkIds(errorPrefix, fieldName, ids, knownIds) {
+    ids
+      ?.filter(id => !knownIds.has(id))
+      .forEach(id => errors.push(`${errorPrefix} references unknown ${fieldName} "${id}"`));
   }
 
-  function checkPlaceholders(owner, ids) {
-    checkIds(owner, 'placeholder', ids, placeholderIds);
+  function checkPlaceholders(errorPrefix, ids) {
+    checkIds(errorPrefix, 'placeholder', ids, placeholderIds);
   }
 
   return {
@@ -42,7 +44,8 @@ export function createReferenceChecker() {
     placeholderIds,
     checkIds,
     checkPlaceholders,
-    checkCondition: (owner, condition) => visitComparisons(condition, comparison => checkComparison(owner, comparison)),
-    checkTemplate: (owner, template) => template && checkPlaceholders(owner, listPlaceholderIds(template)),
+    checkCondition: (errorPrefix, condition) =>
+      visitComparisons(condition, comparison => checkComparison(errorPrefix, comparison)),
+    checkTemplate: (errorPrefix, template) => template && checkPlaceholders(errorPrefix, listPlaceholderIds(template)),
   };
 }

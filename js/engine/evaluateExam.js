@@ -1,5 +1,5 @@
 import {evaluateCategory, listViolations} from './evaluateCategory';
-import {createExam} from './exam';
+import {createExam, getFindingInputs} from './exam';
 import {listModifierSentences} from './formatImpression';
 import {isTieBroken, rankFindings} from './rankFindings';
 import {joinSentences, splitSentences} from './sentences';
@@ -10,10 +10,10 @@ function listSoleFindingViolations(system, evaluation) {
 }
 
 /** Returns one evaluation per finding, each with the finding's 1-based `number`. */
-function evaluateFindings(system, {examInputs, findingInputs}) {
-  return findingInputs.map((inputs, index) => {
-    const finding = {...evaluateCategory(system, {...inputs, ...examInputs}), number: index + 1};
-    const errors = findingInputs.length > 1 ? listSoleFindingViolations(system, finding) : [];
+function evaluateFindings(system, exam) {
+  return exam.findingInputs.map((inputs, index) => {
+    const finding = {...evaluateCategory(system, getFindingInputs(exam, index)), number: index + 1};
+    const errors = exam.findingInputs.length > 1 ? listSoleFindingViolations(system, finding) : [];
     return errors.length > 0 ? {...finding, status: 'invalid', errors, category: undefined} : finding;
   });
 }
@@ -43,13 +43,17 @@ function buildOverallResult(system, rankedFindings) {
   };
 }
 
+export function findBlockingFinding(findings) {
+  return findings.find(finding => finding.status !== 'complete' || !finding.category.isReportable);
+}
+
 /**
  * Evaluates every finding of `exam`. Returns `{findings, blockingFinding}` while a finding has no reportable category,
  * and otherwise `{findings, rankedFindings, overall}`. `overall` exists where the guideline has an exam category.
  */
 export function evaluateExam(system, exam) {
   const findings = evaluateFindings(system, exam);
-  const blockingFinding = findings.find(finding => !finding.category?.isReportable);
+  const blockingFinding = findBlockingFinding(findings);
   if (blockingFinding) {
     return {findings, blockingFinding};
   }
@@ -64,7 +68,7 @@ export function clearHiddenValues(system, exam) {
   return createExam(system, inputRecords);
 }
 
-/** Returns false when the system has one result per exam, or when one of `findings` must stand alone. */
+/** Returns false without `system.findings`, or when one of `findings` matches `system.findings.constraints`. */
 export function allowsSeveralFindings(system, findings) {
   return Boolean(system.findings) && findings.every(finding => listSoleFindingViolations(system, finding).length === 0);
 }

@@ -6,7 +6,7 @@ export function createEmptyExam(findingCount) {
   return {examInputs: {}, findingInputs: Array.from({length: findingCount}, () => ({}))};
 }
 
-export function isExamInput(system, inputId) {
+function isExamInput(system, inputId) {
   return system.findings?.examInputIds.includes(inputId) ?? false;
 }
 

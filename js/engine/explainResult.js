@@ -13,7 +13,7 @@ function isDecisive(system, evaluation, input) {
   return RESULT_FIELDS.some(field => category?.[field] !== evaluation.category[field]);
 }
 
-/** Returns `{input, value}` for each answer of `evaluation`, without the entry aids of another input. */
+/** Returns `{input, value}` for each answer of `evaluation`, without child inputs (`parentInputId`). */
 export function listAnswers({visibleInputs, inputs}) {
   return visibleInputs
     .filter(input => !input.parentInputId && isAnswered(inputs[input.id]))

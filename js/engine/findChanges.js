@@ -1,7 +1,7 @@
 import {visitComparisons} from './conditions';
 import {evaluateCategory} from './evaluateCategory';
 import {filterInputs, findOption, isAnswered} from './inputValues';
-import {roundToTenth} from './numbers';
+import {getValueBelow} from './numbers';
 
 const MAX_ANSWER_CHANGE_COUNT = 3;
 
@@ -19,7 +19,7 @@ export function listThresholds(system, inputId) {
   return [...thresholds].sort((first, second) => first - second);
 }
 
-/** Returns `inputs` with `input` set to `value`. Entry aids are removed, because they would override the value. */
+/** Returns `inputs` with `input` set to `value`. Its child inputs are removed, because they would override the value. */
 export function applyChange(system, inputs, {input, value}) {
   const otherInputs = filterInputs(inputs, inputId => system.inputsById.get(inputId).parentInputId !== input.id);
   return {...otherInputs, [input.id]: value};
@@ -36,7 +36,6 @@ function evaluateChanges(system, evaluation, changes) {
 
 function findNumberChanges(system, evaluation, input) {
   const currentValue = evaluation.inputs[input.id];
-  const resolution = input.isInteger ? 1 : 0.1;
   const thresholds = listThresholds(system, input.id);
   const changesAbove = thresholds
     .filter(threshold => threshold > currentValue)
@@ -44,7 +43,7 @@ function findNumberChanges(system, evaluation, input) {
   const changesBelow = thresholds
     .filter(threshold => threshold <= currentValue)
     .reverse()
-    .map(threshold => ({input, direction: 'below', threshold, value: roundToTenth(threshold - resolution)}));
+    .map(threshold => ({input, direction: 'below', threshold, value: getValueBelow(input, threshold)}));
   const {displayCode, nextStep} = evaluation.category;
   const changesResult = ({category}) => category.displayCode !== displayCode || category.nextStep !== nextStep;
   return [changesAbove, changesBelow].flatMap(

@@ -11,7 +11,7 @@ function buildParagraph(system, template, evaluation, overrides) {
   return {text: formatTemplate(system, template, getValue), nextStep: getValue('nextStep')};
 }
 
-/** Returns true when the routine next step of `finding` gives way to that of another of `findings`. */
+/** Returns true when `finding` is in `routineCategoryCodes` and another of `findings` is not. */
 export function isNextStepSuperseded(system, finding, findings) {
   const isRoutine = ({category}) => system.findings.routineCategoryCodes.includes(category.categoryCode);
   return findings.length > 1 && isRoutine(finding) && findings.some(other => other.category && !isRoutine(other));

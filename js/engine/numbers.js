@@ -8,3 +8,8 @@ export function roundToTenth(value) {
 export function formatQuantity(value, unit) {
   return unit ? `${value} ${unit}` : String(value);
 }
+
+/** Returns the largest value of a number `input` that is below `threshold`. */
+export function getValueBelow(input, threshold) {
+  return roundToTenth(threshold - (input.isInteger ? 1 : 0.1));
+}

@@ -1,4 +1,4 @@
-import {createContext, useCallback, useContext, useState} from 'react';
+import {createContext, useCallback, useContext, useRef, useState} from 'react';
 import {useStorage} from './StorageProvider';
 
 const SettingsContext = createContext();
@@ -7,10 +7,13 @@ const UpdateSettingsContext = createContext();
 export function SettingsProvider({children}) {
   const {initialSettings, settingsStore} = useStorage();
   const [settings, setSettings] = useState(initialSettings);
+  const allChangesRef = useRef({});
   const updateSettings = useCallback(
     changes => {
       setSettings(previous => ({...previous, ...changes}));
-      return settingsStore.updateRecord(changes);
+      // Each write repeats the earlier changes, in case one of their writes failed.
+      allChangesRef.current = {...allChangesRef.current, ...changes};
+      return settingsStore.updateRecord(allChangesRef.current);
     },
     [settingsStore],
   );

@@ -8,9 +8,9 @@ const StorageContext = createContext();
 export function StorageProvider({children}) {
   const [storage, setStorage] = useState();
 
-  const loadStorage = useCallback(async () => {
+  const loadStorage = useCallback(async overrides => {
     const openedStorage = await openStorage();
-    setStorage(previous => ({...openedStorage, generation: (previous?.generation ?? 0) + 1}));
+    setStorage(previous => ({...openedStorage, ...overrides, generation: (previous?.generation ?? 0) + 1}));
   }, []);
 
   useEffect(() => {
@@ -23,7 +23,11 @@ export function StorageProvider({children}) {
   }, [storage]);
 
   const value = useMemo(
-    () => ({...storage, deleteAllData: () => clearDatabase().then(loadStorage)}),
+    () => ({
+      ...storage,
+      // The entitlement stays in memory, so that a subscriber keeps access if the next store read fails.
+      deleteAllData: entitlement => clearDatabase().then(() => loadStorage({initialEntitlementCache: entitlement})),
+    }),
     [storage, loadStorage],
   );
 

@@ -15,7 +15,7 @@ function enqueueTask(task) {
 
 /**
  * Returns `runTask(task)`, which calls `task(asyncStorage)` after all earlier tasks have settled. After
- * `clearDatabase` it skips its tasks, so that a late write cannot bring deleted data back.
+ * `clearDatabase` it skips its tasks, so that a late write cannot recreate deleted records.
  */
 export function openDatabase() {
   const clearCountAtOpen = clearCount;

@@ -5,7 +5,7 @@ export const SCHEMA_VERSION = 1;
 export const MAX_LABEL_LENGTH = 60;
 export const MAX_RECENT_SYSTEM_COUNT = 3;
 export const TEXT_SCALES = [0.85, 0.9, 1, 1.1, 1.2, 1.3, 1.4, 1.5];
-export const THEME_NAMES = ['system', 'light', 'dark'];
+const THEME_NAMES = ['system', 'light', 'dark'];
 
 const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
 const inputsSchema = v.record(v.string(), v.union([v.string(), v.number(), v.boolean()]));

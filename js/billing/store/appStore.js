@@ -34,6 +34,21 @@ function convertProduct({productId, displayPrice, introductoryOffer: offer, isEl
 
 /** Returns the App Store half of createStoreBilling. StoreKitSerializer.swift defines the raw fields. */
 export function createAppStore({nativeBilling}) {
+  let purchasedTransaction;
+
+  /** StoreKit's sequences can lag behind a purchase, so its transaction counts until they list it or it expires. */
+  function getEntitlement(snapshot) {
+    const isListed = snapshot.allTransactions.some(
+      ({transactionId}) => transactionId === purchasedTransaction?.transactionId,
+    );
+    const laggingTransactions =
+      !isListed && purchasedTransaction?.expirationDate > Date.now() ? [purchasedTransaction] : [];
+    return getAppStoreEntitlement({
+      ...snapshot,
+      currentTransactions: [...laggingTransactions, ...snapshot.currentTransactions],
+    });
+  }
+
   /** After a switch that takes effect at the next renewal, the entitlement still names the old product. */
   async function purchaseProduct(productId) {
     const {outcome, transaction, snapshot} = await callNative(
@@ -43,7 +58,7 @@ export function createAppStore({nativeBilling}) {
     if (outcome !== 'verified') {
       throw new BillingError(getPurchaseErrorCode(outcome), `Purchase of "${productId}" has outcome "${outcome}"`);
     }
-    // Transaction.currentEntitlements can lag behind a purchase.
+    purchasedTransaction = transaction;
     return getAppStoreEntitlement({...snapshot, currentTransactions: [transaction, ...snapshot.currentTransactions]});
   }
 
@@ -51,5 +66,5 @@ export function createAppStore({nativeBilling}) {
     return callNative(() => nativeBilling.restorePurchases(), getRestoreErrorCode);
   }
 
-  return {convertProduct, getEntitlement: getAppStoreEntitlement, purchaseProduct, restorePurchases};
+  return {convertProduct, getEntitlement, purchaseProduct, restorePurchases};
 }

@@ -7,11 +7,11 @@ import {PALETTE} from './palette';
 
 const VIEW_BOX = `0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`;
 
-export const Illustration = memo(function Illustration({illustrationId, width}) {
+export const Illustration = memo(function Illustration({illustrationId, width, isInsideControl}) {
   const {description, Drawing} = ILLUSTRATIONS[illustrationId];
   const height = (width * VIEW_BOX_HEIGHT) / VIEW_BOX_WIDTH;
   return (
-    <View accessible role="img" aria-label={description} style={[styles.container, {width, height}]}>
+    <View accessible={!isInsideControl} role="img" aria-label={description} style={[styles.container, {width, height}]}>
       <Svg width="100%" height="100%" viewBox={VIEW_BOX} preserveAspectRatio="xMidYMid slice">
         <Drawing />
       </Svg>

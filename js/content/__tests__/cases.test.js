@@ -2,12 +2,17 @@ import {systems} from '../../../dev/bundledContent';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 
 describe.each(systems)('$id', system => {
-  test.each(require(`./fixtures/cases/${system.id}.json`))('$name', ({inputs, expected}) => {
+  describe.each(require(`./fixtures/cases/${system.id}.json`))('$name', ({inputs, expected}) => {
     const {nextStepIncludes = [], ...expectedCodes} = expected;
 
-    const {category} = evaluateCategory(system, inputs);
+    test('has the expected codes', () => {
+      expect(evaluateCategory(system, inputs).category).toMatchObject(expectedCodes);
+    });
 
-    expect(category).toMatchObject(expectedCodes);
-    expect(nextStepIncludes.filter(text => !category.nextStep.includes(text))).toEqual([]);
+    nextStepIncludes.forEach(text => {
+      test(`has "${text}" in its next step`, () => {
+        expect(evaluateCategory(system, inputs).category.nextStep).toContain(text);
+      });
+    });
   });
 });

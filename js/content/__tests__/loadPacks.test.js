@@ -5,7 +5,7 @@ import {QUESTION_TAGS} from '../packSchema';
 
 const questionPacks = packs.filter(pack => !pack.isPractice);
 const questions = questionPacks.flatMap(pack => pack.questions);
-const getShare = isCounted => questions.filter(isCounted).length / questions.length;
+const getFraction = isCounted => questions.filter(isCounted).length / questions.length;
 
 test.each(packs)('$id passes validation', pack => {
   expect(pack.contentError).toBeUndefined();
@@ -24,14 +24,14 @@ test.each([...systems.map(system => system.id), undefined])('systemId %s has at 
 });
 
 test.each([0, 1, 2, 3])('always choosing option %d scores below 30%%', optionIndex => {
-  expect(getShare(question => question.correctIndex === optionIndex)).toBeLessThan(0.3);
+  expect(getFraction(question => question.correctIndex === optionIndex)).toBeLessThan(0.3);
 });
 
 test('always choosing the longest option scores below 30%', () => {
   const isAnswerLongest = ({options, correctIndex}) =>
     options.every((option, index) => index === correctIndex || option.length < options[correctIndex].length);
 
-  expect(getShare(isAnswerLongest)).toBeLessThan(0.3);
+  expect(getFraction(isAnswerLongest)).toBeLessThan(0.3);
 });
 
 test.each([

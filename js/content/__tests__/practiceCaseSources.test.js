@@ -5,7 +5,7 @@ import {evaluateCategory} from '../../engine/evaluateCategory';
 describe.each(systems)('$id practice cases', system => {
   const practiceCases = PRACTICE_CASE_SOURCES[system.id];
 
-  test('number at least 30', () => {
+  test('contain at least 30 cases', () => {
     expect(practiceCases.length).toBeGreaterThanOrEqual(30);
   });
 

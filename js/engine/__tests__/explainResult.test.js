@@ -17,7 +17,7 @@ test('lists an optional answer whose removal changes the result', () => {
   expect(listReasonIds({lesionType: 'cyst', sizeMm: 20})).toContain('sizeMm');
 });
 
-test('leaves out an optional answer whose removal changes nothing', () => {
+test('omits an optional answer whose removal changes nothing', () => {
   expect(listReasonIds({lesionType: 'cyst', sizeMm: 5})).not.toContain('sizeMm');
 });
 

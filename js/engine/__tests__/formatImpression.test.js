@@ -10,7 +10,7 @@ test('fills in answers and result fields', () => {
   );
 });
 
-test('leaves out unanswered inputs', () => {
+test('omits unanswered inputs', () => {
   expect(formatExample({lesionType: 'cyst'})).toBe('Cyst: Example A. Follow up.');
 });
 

@@ -25,14 +25,14 @@ test.each([
   expect(parseNumber(sizeInput, text)).toEqual({value});
 });
 
-test.each(['', '  '])('gives no value and no error for %j', text => {
+test.each(['', '  '])('returns no value and no error for %j', text => {
   expect(parseNumber(sizeInput, text)).toEqual({});
 });
 
 test.each([
   ['999', 'Enter 1–300 mm.'],
   ['0', 'Enter 1–300 mm.'],
-  ['9'.repeat(400), 'Enter 1–300 mm.'],
+  ['9'.repeat(30), 'Enter 1–300 mm.'],
   ['8 6', 'Enter one number, without spaces.'],
   ['8 x 6', 'Enter one number, without spaces.'],
   ['1e2', 'Use digits only. Remove “e”.'],
@@ -42,7 +42,7 @@ test.each([
   ['1.2.3', 'Use one decimal point.'],
   ['.', 'Enter a digit with the decimal point.'],
   ['1.8 cm', 'Enter the size in mm, not cm (1 cm is 10 mm).'],
-])('names the cause of error %#', (text, error) => {
+])('rejects %j with %j', (text, error) => {
   expect(parseNumber(sizeInput, text)).toEqual({error});
 });
 

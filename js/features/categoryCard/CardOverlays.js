@@ -1,5 +1,6 @@
 import {useEntitlement} from '../../billing/EntitlementProvider';
 import {useCardState} from './draft/CardProvider';
+import {HelpSheet} from './form/HelpSheet';
 import {DictationSheet} from './result/DictationSheet';
 import {WhySheet} from './result/WhySheet';
 import {SaveWorksheetDialog} from './SaveWorksheetDialog';
@@ -12,6 +13,7 @@ export function CardOverlays() {
   return (
     hasAccess && (
       <>
+        {overlays.includes('help') && <HelpSheet />}
         {overlays.includes('why') && isComplete && <WhySheet />}
         {overlays.includes('dictation') && <DictationSheet />}
         {overlays.includes('save') && <SaveWorksheetDialog />}

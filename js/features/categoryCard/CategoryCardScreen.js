@@ -11,12 +11,12 @@ import {ResultPanel} from './result/ResultPanel';
 import {StickyResultCard} from './result/StickyResultCard';
 
 const MAX_WIDTH = 1120;
-const WIDE_FORM_SHARE = 0.52;
+const WIDE_FORM_WIDTH_RATIO = 0.52;
 
 /** Route params: `systemId`, and at most one of `worksheet`, `inputs` and `draft` to start from. */
 export function CategoryCardScreen({navigation, route}) {
   const {width, isWide} = useLayout();
-  const formWidth = isWide ? Math.round(Math.min(width, MAX_WIDTH) * WIDE_FORM_SHARE) : width;
+  const formWidth = isWide ? Math.round(Math.min(width, MAX_WIDTH) * WIDE_FORM_WIDTH_RATIO) : width;
   return (
     <CardProvider navigation={navigation} params={route.params}>
       <Screen

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
@@ -11,15 +11,24 @@ import {MAX_FIXED_TEXT_SCALE} from '../../theme/typography';
 import {useCardActions, useCardState} from './draft/CardProvider';
 import {strings} from './strings';
 
-function FindingTab({name, category, isSelected, ...touchableProps}) {
+function FindingTab({name, category, isSelected, scrollToTab, onPress}) {
   const styles = useStyles();
+  const [layout, setLayout] = useState();
+
+  useEffect(() => {
+    if (isSelected && layout) {
+      scrollToTab(layout);
+    }
+  }, [isSelected, layout, scrollToTab]);
+
   return (
     <Touchable
       role="tab"
       aria-label={`${name}, ${category?.badgeText ?? strings.incomplete}`}
       aria-selected={isSelected}
       style={[styles.tab, isSelected && styles.selectedTab]}
-      {...touchableProps}>
+      onLayout={({nativeEvent}) => setLayout(nativeEvent.layout)}
+      onPress={onPress}>
       <AppText weight="medium" color={isSelected ? 'onPrimaryContainer' : 'onSurface'} maxScale={MAX_FIXED_TEXT_SCALE}>
         {name}
       </AppText>
@@ -33,8 +42,7 @@ function TabRow() {
   const {selectFinding, addFinding} = useCardActions();
   const styles = useStyles();
   const scrollViewRef = useRef(null);
-  const scrollToTab = ({nativeEvent}) =>
-    scrollViewRef.current?.scrollTo({x: Math.max(0, nativeEvent.layout.x - nativeEvent.layout.width / 2)});
+  const scrollToTab = useCallback(({x, width}) => scrollViewRef.current?.scrollTo({x: Math.max(0, x - width / 2)}), []);
   return (
     <View style={styles.row}>
       <ScrollView
@@ -48,12 +56,11 @@ function TabRow() {
             const isSelected = finding === activeFinding;
             return (
               <FindingTab
-                // A tab mounts again when it is selected, so that its `onLayout` scrolls it into view.
-                key={`${finding.number}:${isSelected}`}
+                key={finding.number}
                 name={formatFindingName(system, finding.number)}
                 category={finding.status === 'complete' ? finding.category : undefined}
                 isSelected={isSelected}
-                onLayout={isSelected ? scrollToTab : undefined}
+                scrollToTab={scrollToTab}
                 onPress={() => selectFinding(index)}
               />
             );

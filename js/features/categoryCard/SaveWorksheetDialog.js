@@ -1,5 +1,5 @@
 import uuid from 'react-native-uuid';
-import {useSetSnackbar} from '../../components/Snackbar';
+import {useSetSnackbar} from '../../components/SnackbarProvider';
 import {WorksheetLabelDialog} from '../../components/WorksheetLabelDialog';
 import {useStorage} from '../../storage/StorageProvider';
 import {useCardActions, useCardState} from './draft/CardProvider';
@@ -7,7 +7,7 @@ import {buildWorksheetFields} from './draft/worksheetRecords';
 import {strings} from './strings';
 
 export function SaveWorksheetDialog() {
-  const {system, draft} = useCardState();
+  const {system, draft, formResetCount} = useCardState();
   const {markSaved, closeOverlay} = useCardActions();
   const {worksheets} = useStorage();
   const setSnackbar = useSetSnackbar();
@@ -17,7 +17,7 @@ export function SaveWorksheetDialog() {
     const {id, createdAt} = replacedWorksheet ?? {id: uuid.v4(), createdAt: updatedAt};
     const worksheet = {id, label, ...buildWorksheetFields(system, draft.exam), createdAt, updatedAt};
     await worksheets.saveRecord(worksheet);
-    markSaved(worksheet);
+    markSaved(worksheet, formResetCount);
     setSnackbar({message: strings.worksheetSaved});
   }
 

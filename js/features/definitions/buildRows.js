@@ -1,4 +1,4 @@
-import {belongsToEdition} from '../../content/loadSystem';
+import {belongsToEdition} from '../../content/belongsToEdition';
 import {listReferenceEntries} from '../../content/referenceEntries';
 import {searchReference} from '../../content/search';
 import {strings} from './strings';

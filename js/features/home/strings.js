@@ -3,7 +3,7 @@ export const strings = {
   searchPlaceholder: 'System, category or term',
   noMatchesHint: 'Try an organ, a category such as 4A, or a term such as washout.',
   moreResults: count => `${count} more. Keep typing to narrow the list.`,
-  entryKinds: {category: 'Category', modifier: 'Modifier', term: 'Term'},
+  entryKinds: {modifier: 'Modifier', term: 'Term'},
   matches: name => `matches “${name}”`,
   selfAssessment: 'Self-Assessment',
   toReview: count => `${count} to review`,

@@ -6,7 +6,7 @@ export const LEGAL_DOCUMENTS = {
     sections: [
       {
         heading: 'What the app is for',
-        body: 'Stratum RADS is a reference and study aid for health professionals. It is not a medical device and gives no medical advice. You remain responsible for every category, recommendation and report that you issue.',
+        body: 'Stratum RADS is a reference and study childField for health professionals. It is not a medical device and gives no medical advice. You remain responsible for every category, recommendation and report that you issue.',
       },
       {
         heading: 'Content',

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useBillingActions, useEntitlement} from '../../billing/EntitlementProvider';
 import {getSubscriptionStatus} from '../../billing/entitlementRules';
-import {AppText} from '../../components/AppText';
+import {AppText, Caption} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {Footer} from '../../components/Footer';
@@ -22,12 +22,12 @@ import {usePurchase} from './usePurchase';
 const MIN_HEIGHT_FOR_FEATURES_FIRST = 780;
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 540;
 
-function findNotice({isOnHold, hasFailedRead, isInterruption, retryStore}) {
+function findNotice({isOnHold, hasFailedRead, isInterruption, retryBillingQueries}) {
   if (isOnHold) {
     return {tone: 'warning', ...strings.paymentProblem};
   }
   if (hasFailedRead) {
-    return {tone: 'warning', ...strings.readFailed, actionLabel: sharedStrings.retry, onAction: retryStore};
+    return {tone: 'warning', ...strings.readFailed, actionLabel: sharedStrings.retry, onAction: retryBillingQueries};
   }
   return isInterruption ? strings.interruption : undefined;
 }
@@ -46,7 +46,7 @@ export function Paywall({navigation, isInterruption, onPurchased}) {
   const purchase = usePurchase(product?.productId, onPurchased);
   const isOnHold = getSubscriptionStatus(entitlement) === 'paymentProblem';
 
-  function retryStore() {
+  function retryBillingQueries() {
     reloadProducts();
     refreshEntitlement();
   }
@@ -55,7 +55,7 @@ export function Paywall({navigation, isInterruption, onPurchased}) {
     isOnHold,
     hasFailedRead: readStatus === 'failed' && status === 'ready',
     isInterruption,
-    retryStore,
+    retryBillingQueries,
   });
   const showsFeaturesFirst = scaledHeight >= MIN_HEIGHT_FOR_FEATURES_FIRST && !notice;
   const hasFooter = scaledHeight >= MIN_HEIGHT_FOR_FIXED_FOOTER;
@@ -77,16 +77,14 @@ export function Paywall({navigation, isInterruption, onPurchased}) {
         </AppText>
         {notice && <Banner {...notice} />}
         {showsFeaturesFirst && features}
-        <AppText variant="caption" color="onSurfaceVariant">
-          {strings.subscriptionRequired}
-        </AppText>
+        <Caption>{strings.subscriptionRequired}</Caption>
         <PlanList
           status={status}
           products={products}
           selectedProduct={product}
           currentProductId={currentProductId}
           onSelect={setSelectedProductId}
-          onRetry={retryStore}
+          onRetry={retryBillingQueries}
         />
         {!hasFooter && controls}
         {!showsFeaturesFirst && features}

@@ -1,4 +1,4 @@
-import {useSetSnackbar} from '../../components/Snackbar';
+import {useSetSnackbar} from '../../components/SnackbarProvider';
 import {Paywall} from './Paywall';
 import {strings} from './strings';
 

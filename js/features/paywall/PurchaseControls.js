@@ -4,8 +4,7 @@ import {Banner} from '../../components/Banner';
 import {PillButton} from '../../components/PillButton';
 import {strings as sharedStrings} from '../../components/strings';
 import {TextButton} from '../../components/TextButton';
-import {useAsyncAction} from '../../components/useAsyncAction';
-import {useStoreActions} from '../../components/useStoreActions';
+import {useSubscriptionActions} from '../../components/useSubscriptionActions';
 import {ROUTES} from '../../navigation/routes';
 import {SPACING} from '../../theme/metrics';
 import {strings} from './strings';
@@ -29,8 +28,7 @@ function describeOffer(product, isSwitch) {
 
 /** With `offersManage`, Manage subscription takes the place of a second purchase. */
 export function PurchaseControls({navigation, product, purchase, isSwitch, offersManage}) {
-  const {restorePurchases, openManagePage} = useStoreActions();
-  const {runAction, isRunning: isRestoring} = useAsyncAction();
+  const {restorePurchases, isRestoring, openManagePage} = useSubscriptionActions();
   const {label, terms} = describeOffer(product, isSwitch);
   return (
     <View style={styles.controls}>
@@ -51,7 +49,7 @@ export function PurchaseControls({navigation, product, purchase, isSwitch, offer
           variant="caption"
           label={isRestoring ? sharedStrings.restoring : strings.restore}
           disabled={isRestoring || purchase.isPurchasing}
-          onPress={() => runAction(restorePurchases)}
+          onPress={restorePurchases}
         />
         {DOCUMENT_IDS.map(documentId => (
           <TextButton

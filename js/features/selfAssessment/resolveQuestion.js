@@ -1,4 +1,4 @@
-import {belongsToEdition} from '../../content/loadSystem';
+import {belongsToEdition} from '../../content/belongsToEdition';
 import {evaluateCategory} from '../../engine/evaluateCategory';
 import {explainResult, formatPoints, listAnswers} from '../../engine/explainResult';
 import {joinSentences, joinWithAnd, lowerFirstLetter} from '../../engine/sentences';
@@ -7,7 +7,7 @@ import {strings} from './strings';
 const OPTION_COUNT = 4;
 const NOT_APPLICABLE_CODE = 'N/A';
 
-/** Returns a run of neighboring categories that holds `answer`. `caseId` fixes where in the run it falls. */
+/** Returns OPTION_COUNT consecutive categories that contain `answer`. A hash of `caseId` sets the start index. */
 function pickCategories(categories, answer, caseId) {
   const answerIndex = categories.indexOf(answer);
   const minStart = Math.max(0, answerIndex - OPTION_COUNT + 1);
@@ -33,7 +33,7 @@ function buildPracticeQuestion(system, practiceCase) {
   return {
     ...practiceCase,
     stem: strings.practiceStem(edition.name),
-    findings: listAnswers(evaluation),
+    caseAnswers: listAnswers(evaluation),
     options: optionCategories.map(({name}) => name),
     correctIndex: optionCategories.indexOf(answer),
     explanation: joinSentences([

@@ -1,4 +1,4 @@
-const countQuestions = count => (count === 1 ? '1 question' : `${count} questions`);
+const formatQuestionCount = count => (count === 1 ? '1 question' : `${count} questions`);
 
 export const strings = {
   title: 'Self-Assessment',
@@ -14,7 +14,7 @@ export const strings = {
   practiceCases: 'Practice cases',
   untitledPack: 'Question pack',
   allSystems: 'All systems',
-  questionCount: countQuestions,
+  questionCount: formatQuestionCount,
   caseCount: (drawn, total) => `${drawn} drawn from ${total} cases`,
   best: 'Best',
   started: 'Started',
@@ -52,5 +52,5 @@ export const strings = {
 
   reviewMissed: 'Review missed',
   reviewIsPractice: 'A review is practice and changes no score. Retake a pack to clear its missed questions.',
-  startReview: count => `Practice ${countQuestions(count)}`,
+  startReview: count => `Practice ${formatQuestionCount(count)}`,
 };

@@ -40,7 +40,7 @@ export function AppearanceCard() {
         onSelect={value => saveSettings({theme: value})}
       />
       <View style={styles.stepper}>
-        <AppText style={styles.filling}>{strings.textSize}</AppText>
+        <AppText style={styles.flexFill}>{strings.textSize}</AppText>
         <TextScaleButton icon="minus" label={strings.smallerText} textScale={smallerScale} />
         {/* A fixed size keeps the buttons under the finger while the scale changes. */}
         <AppText weight="semibold" maxScale={1} style={styles.percentage}>
@@ -50,7 +50,7 @@ export function AppearanceCard() {
       </View>
       <View accessible style={styles.preview}>
         <RiskBadge text={strings.preview.badgeText} riskLevel="intermediate" size="large" />
-        <View style={styles.filling}>
+        <View style={styles.flexFill}>
           <AppText variant="heading">{strings.preview.title}</AppText>
           <Caption>{strings.preview.caption}</Caption>
         </View>
@@ -62,7 +62,7 @@ export function AppearanceCard() {
 const useStyles = createStylesHook(palette => ({
   card: {gap: SPACING.md},
   stepper: {flexDirection: 'row', alignItems: 'center'},
-  filling: {flex: 1},
+  flexFill: {flex: 1},
   percentage: {width: 60, textAlign: 'center'},
   preview: {
     flexDirection: 'row',

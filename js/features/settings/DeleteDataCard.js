@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {useEntitlement} from '../../billing/EntitlementProvider';
 import {ListCard} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
 import {ListRow} from '../../components/ListRow';
@@ -8,13 +9,14 @@ import {strings} from './strings';
 
 function DeleteDataDialog({onDismiss}) {
   const {deleteAllData} = useStorage();
+  const {entitlement} = useEntitlement();
   const {runAction, hasFailed} = useAsyncAction();
   return (
     <ConfirmDialog
       {...strings.deleteDialog}
       confirmVariant="destructive"
       error={hasFailed && strings.deleteFailed}
-      onConfirm={() => runAction(deleteAllData)}
+      onConfirm={() => runAction(() => deleteAllData(entitlement))}
       onDismiss={onDismiss}
     />
   );

@@ -20,7 +20,7 @@ function describeTerm({active, inTrial, expiresAt, willRenew, isExpiryEstimated,
 }
 
 export function describeSubscription(entitlement) {
-  const detailParts = entitlement ? [strings.planNames[entitlement.productId], describeTerm(entitlement)] : [];
+  const detailParts = [strings.planNames[entitlement.productId], describeTerm(entitlement)];
   return {
     title: strings.statuses[getSubscriptionStatus(entitlement)],
     subtitle: detailParts.filter(Boolean).join(' · '),

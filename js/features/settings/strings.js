@@ -22,7 +22,7 @@ export const strings = {
     notSubscribed: 'Not subscribed',
     paymentProblem: 'On hold',
   },
-  checking: 'Checking with the store…',
+  unknownStatuses: {pending: 'Checking with the store…', failed: 'Could not be checked'},
   planNames: {[PRODUCT_IDS.annual]: '12-month plan', [PRODUCT_IDS.monthly]: '1-month plan'},
   paymentProblem: 'Check your payment method',
   endsOn: date => `Ends ${date}`,

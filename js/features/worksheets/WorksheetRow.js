@@ -14,7 +14,7 @@ import {strings} from './strings';
 import {SwipeActions} from './SwipeActions';
 import {describeWorksheet} from './worksheetRows';
 
-function RowContent({worksheet, hasDivider, onOpen, onOpenMenu}) {
+function RowContent({worksheet, hasDivider, onPressIn, onOpen, onOpenMenu}) {
   const styles = useStyles();
   const {isNarrow} = useLayout();
   const {title, subtitle, badgeText} = describeWorksheet(worksheet, useContent().systemsById.get(worksheet.systemId));
@@ -22,7 +22,7 @@ function RowContent({worksheet, hasDivider, onOpen, onOpenMenu}) {
     <View style={styles.surface}>
       {hasDivider && <Divider />}
       <View style={styles.row}>
-        <Touchable onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
+        <Touchable onPressIn={onPressIn} onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
           <RiskBadge text={badgeText} riskLevel={worksheet.riskLevel} style={styles.badge} />
           <View style={styles.texts}>
             <AppText weight="semibold">{title}</AppText>
@@ -45,13 +45,14 @@ function RowContent({worksheet, hasDivider, onOpen, onOpenMenu}) {
 export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwipeable, actions}) {
   const styles = useStyles();
   // A drag with a mouse ends in a click on the row, which must not open it.
-  const isSwipedRef = useRef(false);
+  const hasDraggedRef = useRef(false);
   const containerStyle = [styles.container, isFirst && styles.first, isLast && styles.last];
   const content = (
     <RowContent
       worksheet={worksheet}
       hasDivider={!isFirst}
-      onOpen={() => !isSwipedRef.current && actions.openWorksheet(worksheet)}
+      onPressIn={() => (hasDraggedRef.current = false)}
+      onOpen={() => !hasDraggedRef.current && actions.openWorksheet(worksheet)}
       onOpenMenu={() => actions.openMenu(worksheet)}
     />
   );
@@ -71,8 +72,8 @@ export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwi
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
+      onSwipeableCloseStartDrag={() => (hasDraggedRef.current = true)}
       containerStyle={containerStyle}>
       {content}
     </ReanimatedSwipeable>

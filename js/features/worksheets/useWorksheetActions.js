@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useSetSnackbar} from '../../components/Snackbar';
+import {useSetSnackbar} from '../../components/SnackbarProvider';
 import {strings as sharedStrings} from '../../components/strings';
 import {useContent} from '../../content/ContentProvider';
 import {ROUTES} from '../../navigation/routes';

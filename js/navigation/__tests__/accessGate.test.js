@@ -64,7 +64,7 @@ describe('when the entitlement expires on an open card', () => {
     expect(getResultCard().getByText('Lung-RADS 3')).toBeOnTheScreen();
   });
 
-  test('the inputs also survive closing the Paywall', async () => {
+  test('the inputs also persist after closing the Paywall', async () => {
     await pressButton('Close');
     await openSystem('lungrads');
 

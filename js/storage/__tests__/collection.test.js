@@ -1,6 +1,12 @@
 import {getSystem} from '../../../dev/bundledContent';
 import {buildWorksheet} from '../../../dev/sampleData';
-import {asyncStorage, breakStorage, readStoredRecords, repairStorage, suspendWrites} from '../../../jest/storage';
+import {
+  asyncStorage,
+  mockStorageFailure,
+  readStoredRecords,
+  restoreStorageMethods,
+  suspendWrites,
+} from '../../../jest/storage';
 import {clearDatabase} from '../database';
 import {openStorage} from '../openStorage';
 
@@ -23,7 +29,7 @@ test('rapid saves, renames and deletes take effect in order', async () => {
   expect(await readStoredRecords('worksheet:')).toEqual([{...first, label: 'renamed twice'}]);
 });
 
-test('a rename after a deletion does not bring the record back', async () => {
+test('a rename after a deletion does not recreate the record', async () => {
   const {worksheets} = await openStorage();
 
   await Promise.all([
@@ -37,9 +43,9 @@ test('a rename after a deletion does not bring the record back', async () => {
 
 test('a failed write does not block the next one', async () => {
   const {worksheets} = await openStorage();
-  breakStorage('setItem');
+  mockStorageFailure('setItem');
   await expect(worksheets.saveRecord(first)).rejects.toThrow('setItem failed');
-  repairStorage();
+  restoreStorageMethods();
 
   await worksheets.saveRecord(second);
 

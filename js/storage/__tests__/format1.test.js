@@ -11,21 +11,21 @@ beforeEach(() =>
   asyncStorage.setMany(Object.fromEntries(Object.entries(format1).map(([key, value]) => [key, JSON.stringify(value)]))),
 );
 
-test('reads the settings and the entitlement cache whole', async () => {
+test('preserves every field of the settings and the entitlement cache', async () => {
   expect(await openStorage()).toMatchObject({
     initialSettings: format1.settings,
     initialEntitlementCache: format1.entitlementCache,
   });
 });
 
-test('reads the trial purchase whole', async () => {
+test('preserves every field of the trial purchase', async () => {
   expect(await trialPurchaseStore.read()).toEqual(format1.trialPurchase);
 });
 
 test.each([
   ['worksheets', 'worksheet:'],
   ['attempts', 'attempt:'],
-])('reads the %s whole', async (collectionName, keyPrefix) => {
+])('preserves every field of the %s', async (collectionName, keyPrefix) => {
   const collection = (await openStorage())[collectionName];
 
   await collection.loadRecords();

@@ -73,3 +73,18 @@ test.each([
 
   await expect(store.restorePurchases()).rejects.toMatchObject({code});
 });
+
+describe('after a purchase', () => {
+  const transaction = createTransaction({expirationDate: Date.now() + 3600000});
+
+  test.each([
+    ['does not list it yet', [], true],
+    ['lists it as no longer current', [transaction], false],
+  ])('a snapshot that %s decides access', async (snapshotName, allTransactions, expectedActive) => {
+    const {store, nativeBilling} = setUpStore();
+    nativeBilling.purchaseProduct = async () => ({...ANNUAL_PURCHASE_RESULT, transaction});
+    await store.purchaseProduct(PRODUCT_IDS.annual);
+
+    expect(store.getEntitlement(createSnapshot({allTransactions})).active).toBe(expectedActive);
+  });
+});

@@ -8,7 +8,7 @@ test.each(Object.keys(ILLUSTRATIONS))('renders %s as an image labelled with its 
   expect(screen.getByRole('img', {name: ILLUSTRATIONS[illustrationId].description})).toBeOnTheScreen();
 });
 
-test('gives each illustration a distinct description', () => {
+test('returns each illustration a distinct description', () => {
   const descriptions = Object.values(ILLUSTRATIONS).map(({description}) => description);
 
   expect(new Set(descriptions).size).toBe(descriptions.length);

@@ -8,9 +8,14 @@ test('collapses a long choice once it is answered', async () => {
   expect(screen.queryByRole('radio', {name: 'Part-solid'})).toBeNull();
 });
 
-test('keeps rare options behind More', async () => {
+test('hides a rare option at first', async () => {
   await launchCard('lungrads', {});
+
   expect(screen.queryByRole('radio', {name: 'Known lung cancer'})).toBeNull();
+});
+
+test('shows a rare option after More', async () => {
+  await launchCard('lungrads', {});
 
   await pressButton('More choices for Finding');
 

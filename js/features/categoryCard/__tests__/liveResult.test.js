@@ -72,7 +72,9 @@ test('announces only the category that typing ends on', async () => {
 
   await typeText('Mean diameter', '16');
 
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Lung-RADS 4B. Very suspicious.']]);
+  const {announceForAccessibility, announceForAccessibilityWithOptions} = AccessibilityInfo;
+  const calls = [...announceForAccessibility.mock.calls, ...announceForAccessibilityWithOptions.mock.calls];
+  expect(calls.map(([message]) => message)).toEqual(['Lung-RADS 4B. Very suspicious.']);
 });
 
 describe('Copy impression', () => {

@@ -10,7 +10,7 @@ beforeEach(async () => {
   await launchCard('lungrads');
 });
 
-test('the result card leaves out the next step', () => {
+test('the result card omits the next step', () => {
   expect(getResultCard().queryByText(/Low-dose CT/)).toBeNull();
 });
 

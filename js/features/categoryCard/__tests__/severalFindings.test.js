@@ -19,7 +19,7 @@ describe('with an incomplete second nodule', () => {
     expect(getControl('button', 'Copy impression')).toBeDisabled();
   });
 
-  test('the card names it and leads to it', async () => {
+  test('the card names it and navigates to it', async () => {
     await pressControl('tab', /^Nodule 1/);
 
     await pressButton(/^Nodule 2 is incomplete/);
@@ -33,7 +33,7 @@ describe('with an incomplete second nodule', () => {
     expect(getControl('button', 'Copy impression')).toBeEnabled();
   });
 
-  test('Undo brings back a removed nodule with its answers', async () => {
+  test('Undo restores a removed nodule with its answers', async () => {
     await enterInputs('tirads', {composition: 'solid'});
     await pressButton('Remove nodule 2');
 

@@ -49,7 +49,7 @@ test('Reset clears the answers', async () => {
   expect(getResultCard().getByText('Next: Finding')).toBeOnTheScreen();
 });
 
-test.each(['Reset', 'Back'])('Undo brings back the answers after %s', async buttonName => {
+test.each(['Reset', 'Back'])('Undo restores the answers after %s', async buttonName => {
   await launchCard('lungrads');
   await pressButton(buttonName);
 
@@ -58,7 +58,7 @@ test.each(['Reset', 'Back'])('Undo brings back the answers after %s', async butt
   expect(getResultCard().getByText('Lung-RADS 3')).toBeOnTheScreen();
 });
 
-test('a new answer withdraws the Undo that would discard it', async () => {
+test('a new answer dismisses the Undo that would discard it', async () => {
   await launchCard('lungrads');
   await pressButton('Reset');
 
@@ -67,7 +67,7 @@ test('a new answer withdraws the Undo that would discard it', async () => {
   expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
 });
 
-test('opening another card withdraws the Undo of the closed one', async () => {
+test('opening another card dismisses the Undo of the closed one', async () => {
   await launchCard('lungrads');
   await pressButton('Back');
 

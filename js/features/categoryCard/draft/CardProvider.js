@@ -1,5 +1,5 @@
 import {createContext, useContext, useState, useSyncExternalStore} from 'react';
-import {useSetSnackbar} from '../../../components/Snackbar';
+import {useSetSnackbar} from '../../../components/SnackbarProvider';
 import {useContent} from '../../../content/ContentProvider';
 import {createExam} from '../../../engine/exam';
 import {createCardStore} from './createCardStore';

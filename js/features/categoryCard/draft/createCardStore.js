@@ -8,14 +8,14 @@ import * as transitions from './draftTransitions';
 
 /**
  * Returns the external store of an open card, with stable `actions`. Its state is that of `deriveCardState`, the names
- * of the open `overlays`, and `formCount`, which rises whenever the form must start over at its top.
+ * of the open `overlays`, and `formResetCount`, which rises whenever the form must reset to its top.
  */
 export function createCardStore(initialDraft, systemsById, setSnackbar) {
   const deriveState = draft => deriveCardState(systemsById.get(draft.systemId), draft);
   const {getState, setState, subscribe} = createObservableState({
     ...deriveState(initialDraft),
     overlays: [],
-    formCount: 0,
+    formResetCount: 0,
   });
   const getNextDraft = (transition, ...parameters) => transition(getState().system, getState().draft, ...parameters);
 
@@ -24,14 +24,18 @@ export function createCardStore(initialDraft, systemsById, setSnackbar) {
   }
 
   /** Hides a pending Undo, which would now discard this change. */
-  function applyChange(transition, ...parameters) {
+  function applyUserEdit(transition, ...parameters) {
     setSnackbar(null);
     applyTransition(transition, ...parameters);
   }
 
   function replaceDraft(draft) {
     Keyboard.dismiss();
-    setState({...deriveState({...draft, scrollTarget: undefined}), overlays: [], formCount: getState().formCount + 1});
+    setState({
+      ...deriveState({...draft, scrollTarget: undefined}),
+      overlays: [],
+      formResetCount: getState().formResetCount + 1,
+    });
   }
 
   function replaceDraftWithUndo(draft, message) {
@@ -45,21 +49,23 @@ export function createCardStore(initialDraft, systemsById, setSnackbar) {
   const actions = {
     setAnswer(inputId, value) {
       Keyboard.dismiss();
-      applyChange(transitions.setAnswer, inputId, value);
+      applyUserEdit(transitions.setAnswer, inputId, value);
     },
-    typeNumber: (inputId, text) => applyChange(transitions.typeNumber, inputId, text),
+    typeNumber: (inputId, text) => applyUserEdit(transitions.typeNumber, inputId, text),
     submitAnswer: inputId => applyTransition(transitions.submitAnswer, inputId),
+    cancelScroll: () => applyTransition(transitions.cancelScroll),
     endEdits: () => applyTransition(transitions.endEdits),
     selectFinding: findingIndex => applyTransition(transitions.selectFinding, findingIndex),
-    followPrompt() {
+    scrollToBlockingInput() {
       const {findingIndex, inputId} = getState().result.prompt;
       Keyboard.dismiss();
       applyTransition(transitions.selectFinding, findingIndex, inputId);
     },
     addFinding() {
       const {maxCount, noun} = getState().system.findings;
+      Keyboard.dismiss();
       if (getState().draft.exam.findingInputs.length < maxCount) {
-        applyChange(transitions.addFinding);
+        applyUserEdit(transitions.addFinding);
       } else {
         setSnackbar({message: strings.findingLimit(maxCount, noun)});
       }
@@ -76,7 +82,13 @@ export function createCardStore(initialDraft, systemsById, setSnackbar) {
       Clipboard.setString(formatExamImpression(getState().system, getState().draftResult));
       applyTransition(transitions.markCopied);
     },
-    markSaved: worksheet => applyTransition(transitions.markSaved, worksheet),
+    /** `savedResetCount` is the `formResetCount` at the start of the write, after which another case may have begun. */
+    markSaved(worksheet, savedResetCount) {
+      if (savedResetCount === getState().formResetCount) {
+        applyTransition(transitions.markSaved, worksheet);
+      }
+    },
+    openHelpSheet: helpTopic => setState({overlays: ['help'], helpTopic}),
     openWhySheet: () => setState({overlays: ['why']}),
     openDictation: () => setState({overlays: [...new Set([...getState().overlays, 'dictation'])]}),
     openSaveDialog: () => setState({overlays: ['save']}),

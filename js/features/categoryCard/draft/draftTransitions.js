@@ -47,7 +47,7 @@ export function submitAnswer(system, draft, inputId) {
 
 export function setAnswer(system, draft, inputId, value) {
   const {parentInputId} = system.inputsById.get(inputId);
-  // An entry aid replaces whatever was typed into its parent.
+  // A child input replaces whatever was typed into its parent.
   const edits = parentInputId ? setExamValue(system, draft.edits, draft.activeIndex, parentInputId) : draft.edits;
   return submitAnswer(system, setField(system, {...draft, edits}, inputId, value), inputId);
 }
@@ -86,6 +86,10 @@ export function removeFinding(system, draft) {
 /** With `inputId`, the form also scrolls to that input. */
 export function selectFinding(system, draft, findingIndex, inputId) {
   return {...endEdits(system, draft), activeIndex: findingIndex, scrollTarget: inputId && {inputId}};
+}
+
+export function cancelScroll(system, draft) {
+  return {...draft, scrollTarget: undefined};
 }
 
 export function markCopied(system, draft) {

@@ -1,12 +1,12 @@
-import {evaluateExam} from '../../../engine/evaluateExam';
+import {evaluateExam, findBlockingFinding} from '../../../engine/evaluateExam';
 import {getFindingInputs} from '../../../engine/exam';
 import {filterInputs} from '../../../engine/inputValues';
 
-function withholdUnconfirmedSizes({exam, edits}) {
-  const withholdSizes = (inputs, editsById) => filterInputs(inputs, inputId => !editsById[inputId]?.unitChoices);
+function omitUnconfirmedSizes({exam, edits}) {
+  const omitSizes = (inputs, editsById) => filterInputs(inputs, inputId => !editsById[inputId]?.unitChoices);
   return {
-    examInputs: withholdSizes(exam.examInputs, edits.examInputs),
-    findingInputs: exam.findingInputs.map((inputs, index) => withholdSizes(inputs, edits.findingInputs[index])),
+    examInputs: omitSizes(exam.examInputs, edits.examInputs),
+    findingInputs: exam.findingInputs.map((inputs, index) => omitSizes(inputs, edits.findingInputs[index])),
   };
 }
 
@@ -34,11 +34,11 @@ function applyEdits(finding, edits) {
 
 /** Returns the `evaluateExam` result of `draft`, in which text that is not accepted also blocks the report. */
 export function evaluateDraft(system, draft) {
-  const examResult = evaluateExam(system, withholdUnconfirmedSizes(draft));
+  const examResult = evaluateExam(system, omitUnconfirmedSizes(draft));
   const findings = examResult.findings.map((finding, index) =>
     applyEdits(finding, getFindingInputs(draft.edits, index)),
   );
-  const blockingFinding = findings.find(finding => finding.status !== 'complete' || !finding.category.isReportable);
+  const blockingFinding = findBlockingFinding(findings);
   const hasInvalidField = findings.some(finding => finding.status === 'invalid' || finding.unconfirmedInput);
   return blockingFinding ? {findings, blockingFinding, hasInvalidField} : {...examResult, findings, hasInvalidField};
 }

@@ -1,18 +1,18 @@
 import {useEffect} from 'react';
 import {useEntitlement} from '../../../billing/EntitlementProvider';
-import {useSetSnackbar} from '../../../components/Snackbar';
+import {useSetSnackbar} from '../../../components/SnackbarProvider';
 import {ROUTES} from '../../../navigation/routes';
 import {strings} from '../strings';
 import {endEdits, hasAnswers} from './draftTransitions';
 import {useInterruptedDrafts} from './InterruptedDraftsProvider';
 
-/** When the card of `store` closes with answers that were neither saved nor copied, keeps a way back to them. */
+/** On `beforeRemove` with unsaved answers, stores the draft of `store` if access has ended, or else offers Undo. */
 export function useDraftRecovery(navigation, store) {
   const interruptedDrafts = useInterruptedDrafts();
   const setSnackbar = useSetSnackbar();
   const {hasAccess} = useEntitlement();
 
-  // Withdraws the Undo of an earlier card, which cannot replace this one.
+  // Clears the Undo of the previous card, which cannot restore into this one.
   useEffect(() => setSnackbar(null), [setSnackbar]);
 
   useEffect(() => {
@@ -23,7 +23,7 @@ export function useDraftRecovery(navigation, store) {
   }, [interruptedDrafts, store]);
 
   useEffect(() => {
-    function keepDraft() {
+    function handleBeforeRemove() {
       const {system} = store.getState();
       const draft = {...endEdits(system, store.getState().draft), scrollTarget: undefined};
       setSnackbar(null);
@@ -37,6 +37,6 @@ export function useDraftRecovery(navigation, store) {
         setSnackbar({message: strings.answersCleared(system.name), actionLabel: strings.undo, onAction: reopenCard});
       }
     }
-    return navigation.addListener('beforeRemove', keepDraft);
+    return navigation.addListener('beforeRemove', handleBeforeRemove);
   }, [hasAccess, interruptedDrafts, navigation, setSnackbar, store]);
 }

@@ -7,8 +7,9 @@ import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {CollapsedChoice} from './CollapsedChoice';
 import {useForm} from './FormContext';
-import {OptionTiles, useTileLayout} from './OptionTiles';
+import {OptionTiles} from './OptionTiles';
 import {FieldStepFrame} from './StepFrame';
+import {useTileLayout} from './tileLayout';
 
 const MAX_ANSWERED_ROW_COUNT = 2;
 
@@ -43,7 +44,7 @@ export function ChoiceStep({fields: [field]}) {
       style={styles.moreButton}
     />
   );
-  // After a picture grid, "More" would take a row of its own.
+  // After a grid, "More" would take a row of its own.
   const isGridOnly = layout.wrappedOptions.length === 0;
   return (
     <FieldStepFrame field={field} action={isGridOnly && !isNarrow && moreButton}>

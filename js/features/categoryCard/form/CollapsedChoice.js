@@ -12,7 +12,7 @@ export function CollapsedChoice({label, answer, onPress}) {
       aria-label={strings.changeAnswer(label, answer)}
       onPress={onPress}
       style={[styles.container, !isNarrow && styles.row]}>
-      <View style={[styles.texts, !isNarrow && styles.filling]}>
+      <View style={[styles.texts, !isNarrow && styles.flexFill]}>
         <AppText color="onSurfaceVariant" style={styles.text}>
           {label}
         </AppText>
@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
   container: {minHeight: 52, paddingVertical: SPACING.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   texts: {flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm},
-  filling: {flex: 1},
+  flexFill: {flex: 1},
   text: {maxWidth: '100%'},
 });

@@ -1,10 +1,11 @@
-import {useRef} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {BackHandler, Keyboard, Platform, StyleSheet, View} from 'react-native';
 import {ThemeProvider as PaperThemeProvider, useTheme as usePaperTheme} from 'react-native-paper';
 import {Dropdown} from 'react-native-paper-dropdown';
 import {AppText} from '../../../components/AppText';
+import {FieldFrame} from '../../../components/FieldFrame';
 import {Icon} from '../../../components/Icon';
-import {FieldFrame} from '../../../components/TextField';
+import {useModalRegistration} from '../../../components/ModalHost';
 import {Touchable} from '../../../components/Touchable';
 import {findOption} from '../../../engine/inputValues';
 import {MIN_TOUCH_SIZE, RADIUS, SPACING} from '../../../theme/metrics';
@@ -17,6 +18,18 @@ const UNSET_OPTION = {value: '', label: strings.notSet};
 // Dropdown passes no accessibility props to its anchor, so the control is a Touchable around it.
 function DropdownAnchor({onLayout, children}) {
   return <View onLayout={onLayout}>{children}</View>;
+}
+
+// The menu header is mounted while the menu is open. Paper closes the menu on Back but lets the event also reach the
+// navigator, so this consumes it.
+function OpenMenuEffects() {
+  useModalRegistration();
+  useEffect(
+    () =>
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => true).remove : undefined,
+    [],
+  );
+  return null;
 }
 
 function DropdownInput({selectedLabel, error}) {
@@ -72,7 +85,6 @@ export function DropdownStep({fields: [field]}) {
         <PaperThemeProvider theme={unanimatedTheme}>
           <Dropdown
             ref={dropdownRef}
-            hideMenuHeader
             // The app draws edge to edge, so window coordinates already include the status bar.
             statusBarHeight={0}
             options={[UNSET_OPTION, ...input.options]}
@@ -81,6 +93,7 @@ export function DropdownStep({fields: [field]}) {
             onSelect={selectedValue => cardActions.setAnswer(input.id, selectedValue || undefined)}
             menuContentStyle={styles.menu}
             Touchable={DropdownAnchor}
+            CustomMenuHeader={OpenMenuEffects}
             CustomDropdownInput={DropdownInput}
             CustomDropdownItem={DropdownItem}
           />

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatAnswer} from '../../../components/AnswerRow';
+import {formatAnswer} from '../../../components/formatAnswer';
 import {AppText, Caption} from '../../../components/AppText';
 import {Divider} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';

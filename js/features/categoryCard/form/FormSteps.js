@@ -1,4 +1,5 @@
 import {memo, useDeferredValue, useEffect, useEffectEvent} from 'react';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {ListCard} from '../../../components/Card';
 import {useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
@@ -30,11 +31,13 @@ const StepList = memo(function Steps({finding}) {
 export function FormSteps({scheduleScroll}) {
   const finding = useCardState(state => state.finding);
   const scrollTarget = useCardState(state => state.draft.scrollTarget);
+  const isKeyboardOpen = useKeyboardState(state => state.isVisible);
   // An answer can mount or collapse many tiles, so the result paints first.
   const deferredFinding = useDeferredValue(finding);
   const scrollToTarget = useEffectEvent(() => scheduleScroll(finding, scrollTarget));
 
-  useEffect(() => (scrollTarget ? scrollToTarget() : undefined), [scrollTarget]);
+  // The viewport has its final size only once the keyboard has closed.
+  useEffect(() => (scrollTarget && !isKeyboardOpen ? scrollToTarget() : undefined), [scrollTarget, isKeyboardOpen]);
 
   return <StepList finding={deferredFinding} />;
 }

@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../../components/IconButton';
 import {SPACING} from '../../../theme/metrics';
+import {useCardActions} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {useForm} from './FormContext';
 
 export function hasHelp(input) {
   return Boolean(input.helpText || input.helpNotes || input.definitionIds);
@@ -10,7 +10,7 @@ export function hasHelp(input) {
 
 /** Renders nothing when none of `inputs` has help. */
 export function InfoButton({title, inputs}) {
-  const {showHelp} = useForm();
+  const {openHelpSheet} = useCardActions();
   return (
     inputs.some(hasHelp) && (
       <IconButton
@@ -18,7 +18,7 @@ export function InfoButton({title, inputs}) {
         size={20}
         color="onSurfaceVariant"
         label={strings.aboutInput(title)}
-        onPress={() => showHelp({title, inputs})}
+        onPress={() => openHelpSheet({title, inputs})}
         style={styles.button}
       />
     )

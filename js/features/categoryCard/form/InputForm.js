@@ -1,38 +1,44 @@
-import {useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, useMemo} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {SPACING} from '../../../theme/metrics';
 import {useTheme} from '../../../theme/ThemeProvider';
 import {isNarrowWidth, useLayout} from '../../../theme/useLayout';
-import {useCardState} from '../draft/CardProvider';
+import {useCardActions, useCardState} from '../draft/CardProvider';
 import {FindingActions} from './FindingActions';
 import {FormContext} from './FormContext';
 import {FormNotices} from './FormNotices';
 import {FormSteps} from './FormSteps';
-import {HelpSheet} from './HelpSheet';
 import {useStepScrolling} from './useStepScrolling';
 
-// The share of the screen height between a focused field and the keyboard. It holds the field's message and the
+// The fraction of the screen height between a focused field and the keyboard. It holds the field's message and the
 // one-row result card.
-const KEYBOARD_CLEARANCE_RATIO = 0.22;
-const WIDE_KEYBOARD_CLEARANCE = 48;
+const KEYBOARD_OFFSET_RATIO = 0.22;
+const WIDE_KEYBOARD_OFFSET = 48;
 
 function FindingForm({width}) {
   const {height, isWide} = useLayout();
   const {totalScale} = useTheme();
   const showsPoints = useCardState(state => state.system.showsPoints);
-  const [help, showHelp] = useState();
+  const {endEdits} = useCardActions();
   const {scrollViewProps, contentRef, registerStepView, scheduleScroll} = useStepScrolling();
   const form = useMemo(() => {
     const cardWidth = width - 2 * SPACING.lg;
     const isNarrow = isNarrowWidth(cardWidth, totalScale);
-    return {showsPoints, stepWidth: cardWidth - 2 * SPACING.lg, isNarrow, showHelp, registerStepView};
+    return {showsPoints, stepWidth: cardWidth - 2 * SPACING.lg, isNarrow, registerStepView};
   }, [showsPoints, width, totalScale, registerStepView]);
+
+  // Android's Back hides the keyboard without blurring the field.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', endEdits);
+    return () => subscription.remove();
+  }, [endEdits]);
 
   return (
     <FormContext value={form}>
       <KeyboardAwareScrollView
-        bottomOffset={isWide ? WIDE_KEYBOARD_CLEARANCE : height * KEYBOARD_CLEARANCE_RATIO}
+        bottomOffset={isWide ? WIDE_KEYBOARD_OFFSET : height * KEYBOARD_OFFSET_RATIO}
+        disableScrollOnKeyboardHide
         keyboardShouldPersistTaps="handled"
         {...scrollViewProps}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
@@ -41,14 +47,13 @@ function FindingForm({width}) {
           <FindingActions />
         </View>
       </KeyboardAwareScrollView>
-      {help && <HelpSheet {...help} onDismiss={() => showHelp(undefined)} />}
     </FormContext>
   );
 }
 
 /** Draws the visible inputs of the active finding, `width` dp wide. */
 export function InputForm({width}) {
-  const formKey = useCardState(state => `${state.formCount}:${state.draft.activeIndex}`);
+  const formKey = useCardState(state => `${state.formResetCount}:${state.draft.activeIndex}`);
   return <FindingForm key={formKey} width={width} />;
 }
 

@@ -6,9 +6,10 @@ import {formatQuantity, MM_PER_CM} from '../../../engine/numbers';
 import {SPACING} from '../../../theme/metrics';
 import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {OptionTiles, useTileLayout} from './OptionTiles';
+import {OptionTiles} from './OptionTiles';
 import {FieldStepFrame} from './StepFrame';
 import {SwitchRow} from './SwitchRow';
+import {useTileLayout} from './tileLayout';
 
 function formatCentimeters(valueMm) {
   return strings.centimeters(Number((valueMm / MM_PER_CM).toFixed(2)));
@@ -33,6 +34,7 @@ function NumberField({field: {input, value, edit, error, isComputed}, isBlank}) 
       value={isBlank ? '' : text}
       onChangeText={typedText => cardActions.typeNumber(input.id, typedText)}
       onSubmitEditing={() => cardActions.submitAnswer(input.id)}
+      onFocus={cardActions.cancelScroll}
       onBlur={cardActions.endEdits}
     />
   );
@@ -59,25 +61,25 @@ function UnitChoices({input, unitChoices}) {
   );
 }
 
-export function NumberStep({fields: [field, ...aidFields]}) {
-  const numberAids = aidFields.filter(({input}) => input.kind === 'number');
-  const toggleAids = aidFields.filter(({input}) => input.kind === 'toggle');
-  const hasInvalidAid = numberAids.some(({error}) => error);
+export function NumberStep({fields: [field, ...childFields]}) {
+  const childNumberFields = childFields.filter(({input}) => input.kind === 'number');
+  const childToggleFields = childFields.filter(({input}) => input.kind === 'toggle');
+  const hasInvalidChildField = childNumberFields.some(({error}) => error);
   return (
     <FieldStepFrame field={field} error={undefined}>
-      <NumberField field={field} isBlank={hasInvalidAid} />
+      <NumberField field={field} isBlank={hasInvalidChildField} />
       {field.error && <ErrorText>{field.error}</ErrorText>}
       {field.edit?.unitChoices && <UnitChoices input={field.input} unitChoices={field.edit.unitChoices} />}
-      {toggleAids.map(aidField => (
-        <SwitchRow key={aidField.input.id} input={aidField.input} value={aidField.value} isSecondary />
+      {childToggleFields.map(childField => (
+        <SwitchRow key={childField.input.id} input={childField.input} value={childField.value} isSecondary />
       ))}
-      {numberAids.length > 0 && (
-        <View style={styles.aids}>
-          {numberAids.map(aidField => (
-            <View key={aidField.input.id} style={styles.aid}>
-              <Caption>{aidField.input.label}</Caption>
-              <NumberField field={aidField} />
-              {aidField.error && <ErrorText>{aidField.error}</ErrorText>}
+      {childNumberFields.length > 0 && (
+        <View style={styles.childFields}>
+          {childNumberFields.map(childField => (
+            <View key={childField.input.id} style={styles.childField}>
+              <Caption>{childField.input.label}</Caption>
+              <NumberField field={childField} />
+              {childField.error && <ErrorText>{childField.error}</ErrorText>}
             </View>
           ))}
         </View>
@@ -87,6 +89,6 @@ export function NumberStep({fields: [field, ...aidFields]}) {
 }
 
 const styles = StyleSheet.create({
-  aids: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  aid: {flexGrow: 1, flexBasis: 140, gap: SPACING.xs},
+  childFields: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  childField: {flexGrow: 1, flexBasis: 140, gap: SPACING.xs},
 });

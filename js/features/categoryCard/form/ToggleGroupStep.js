@@ -1,6 +1,7 @@
 import {useCardActions} from '../draft/CardProvider';
-import {OptionTiles, useTileLayout} from './OptionTiles';
+import {OptionTiles} from './OptionTiles';
 import {StepFrame} from './StepFrame';
+import {useTileLayout} from './tileLayout';
 
 export function ToggleGroupStep({fields}) {
   const cardActions = useCardActions();

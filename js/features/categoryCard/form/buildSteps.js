@@ -30,15 +30,15 @@ function continuesStep(step, input) {
 
 /**
  * Groups the visible inputs of `finding` into the cards of the form, `{id, kind, section, fields}`. Consecutive
- * toggles share a step, and the entry aids of a number follow it in its step.
+ * toggles share a step, and the child inputs of a number follow it in its step.
  */
 export function buildSteps(finding) {
   const steps = [];
   finding.visibleInputs
     .filter(input => !input.parentInputId)
     .forEach(input => {
-      const aidInputs = finding.visibleInputs.filter(({parentInputId}) => parentInputId === input.id);
-      const fields = [input, ...aidInputs].map(fieldInput => buildField(finding, fieldInput));
+      const childInputs = finding.visibleInputs.filter(({parentInputId}) => parentInputId === input.id);
+      const fields = [input, ...childInputs].map(fieldInput => buildField(finding, fieldInput));
       if (continuesStep(steps.at(-1), input)) {
         steps.at(-1).fields.push(...fields);
       } else {

@@ -1,8 +1,8 @@
 import {SPACING} from '../../../theme/metrics';
 import {isBlockingField} from './buildSteps';
 
-// Room below a revealed step for the result card, which grows when the last input is answered.
-const BOTTOM_CLEARANCE = 132;
+// Space in dp below the target step for the result card, which grows when the last input is answered.
+const BOTTOM_OFFSET = 132;
 
 function findStepIndex(steps, inputId) {
   return steps.findIndex(step => step.fields.some(field => field.input.id === inputId));
@@ -12,7 +12,7 @@ function findStepIndex(steps, inputId) {
  * Returns the `[first, last]` steps to bring into view, or none. After an answer these run from the next step to
  * the next one that blocks the result. Toggles can take further taps, so their own step stays in view.
  */
-export function findStepsToReveal(steps, {inputId, answeredInputId}) {
+export function findScrollTargetSteps(steps, {inputId, answeredInputId}) {
   const stepIndex = findStepIndex(steps, inputId ?? answeredInputId);
   const step = steps[stepIndex];
   if (!step) {
@@ -33,8 +33,8 @@ export function findStepsToReveal(steps, {inputId, answeredInputId}) {
 }
 
 /** Returns the nearest scroll offset that shows as much as fits from `top` to `bottom` and never passes `top`. */
-export function getRevealOffset({top, bottom}, {offset, height}) {
-  return Math.max(0, Math.min(top - SPACING.xs, Math.max(offset, bottom + BOTTOM_CLEARANCE - height)));
+export function getScrollOffset({top, bottom}, {offset, height}) {
+  return Math.max(0, Math.min(top - SPACING.xs, Math.max(offset, bottom + BOTTOM_OFFSET - height)));
 }
 
 export function isRangeVisible({top, bottom}, {offset, height}) {

@@ -2,7 +2,7 @@ import {useCallback, useRef} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 import {ANIMATION_DURATION_MS} from '../../../theme/metrics';
 import {buildSteps} from './buildSteps';
-import {findStepsToReveal, getRevealOffset, isRangeVisible} from './scrollPlan';
+import {findScrollTargetSteps, getScrollOffset, isRangeVisible} from './scrollPlan';
 
 // The viewport has its final height only after the result card has animated.
 const SCROLL_DELAY_MS = ANIMATION_DURATION_MS + 60;
@@ -25,19 +25,19 @@ export function useStepScrolling() {
     );
   }
 
-  async function revealSteps(steps) {
+  async function scrollToSteps(steps) {
     // A step in a collapsed section has no view.
     const ranges = await Promise.all(steps.flatMap(step => stepViewsRef.current.get(step.id) ?? []).map(measureView));
     const range = ranges.length > 0 && {top: ranges[0].top, bottom: ranges.at(-1).bottom};
     if (range && !isRangeVisible(range, viewportRef.current)) {
-      scrollViewRef.current?.scrollTo({y: getRevealOffset(range, viewportRef.current), animated: !isMotionReduced});
+      scrollViewRef.current?.scrollTo({y: getScrollOffset(range, viewportRef.current), animated: !isMotionReduced});
     }
   }
 
   /** `scrollTarget` is `{inputId}` or `{answeredInputId}`. Returns a function that cancels the scroll. */
   function scheduleScroll(finding, scrollTarget) {
     const timeoutId = setTimeout(
-      () => revealSteps(findStepsToReveal(buildSteps(finding), scrollTarget)),
+      () => scrollToSteps(findScrollTargetSteps(buildSteps(finding), scrollTarget)),
       SCROLL_DELAY_MS,
     );
     return () => clearTimeout(timeoutId);

@@ -10,14 +10,14 @@ import {ResultSummary} from './ResultSummary';
 
 /** The one-row result card: badge, code and Copy. A prompt takes the place of the context line. */
 export function CompactResult({summary, prompt, onExpand}) {
-  const {followPrompt} = useCardActions();
+  const {scrollToBlockingInput} = useCardActions();
   const actions = useResultActions();
   return (
     <>
       <View style={styles.row}>
         <Touchable
           aria-label={prompt ? `${summary.title}. ${prompt.title}` : strings.showResult(summary.title)}
-          onPress={summary.isDimmed ? followPrompt : onExpand}
+          onPress={summary.isDimmed ? scrollToBlockingInput : onExpand}
           style={styles.summary}>
           <ResultSummary
             {...summary}

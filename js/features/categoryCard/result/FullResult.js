@@ -10,7 +10,7 @@ import {ResultSummary} from './ResultSummary';
 
 /** Stays mounted, but hidden, without a `summary`: the last answer then only has to fill in its texts. */
 export function FullResult({summary, prompt, clampedLineCount}) {
-  const {openWhySheet, followPrompt} = useCardActions();
+  const {openWhySheet, scrollToBlockingInput} = useCardActions();
   // The next step of a dimmed summary may not apply to the value being typed.
   const isCurrent = !summary?.isDimmed;
   return (
@@ -19,7 +19,7 @@ export function FullResult({summary, prompt, clampedLineCount}) {
         {isCurrent && <TextButton label={strings.why} onPress={openWhySheet} />}
       </ResultSummary>
       {isCurrent && <NextStep text={summary?.nextStep} clampedLineCount={clampedLineCount} onShowAll={openWhySheet} />}
-      {summary && prompt && <Prompt prompt={prompt} onPress={followPrompt} />}
+      {summary && prompt && <Prompt prompt={prompt} onPress={scrollToBlockingInput} />}
       <ResultActions {...useResultActions()} showsSave />
     </View>
   );

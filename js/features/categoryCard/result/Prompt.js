@@ -8,8 +8,8 @@ import {createStylesHook} from '../../../theme/ThemeProvider';
 import {MAX_COMPACT_TEXT_SCALE} from '../../../theme/typography';
 
 /**
- * Names what blocks the report, and leads there on a tap. Without `badgeSize` it is a strip under a result summary.
- * An error's message stands beside its field, so only the accessible name repeats it.
+ * Shows `prompt`; `onPress` scrolls to its input. Without `badgeSize` it is a strip under a result summary.
+ * An error's message is shown beside its field, so only the accessible name repeats it.
  */
 export function Prompt({prompt, badgeSize, onPress}) {
   const styles = useStyles();
@@ -18,9 +18,9 @@ export function Prompt({prompt, badgeSize, onPress}) {
     <Touchable
       aria-label={detail ? `${title}. ${detail}` : title}
       onPress={onPress}
-      style={[styles.prompt, badgeSize ? styles.filling : styles.strip, !badgeSize && isError && styles.errorStrip]}>
+      style={[styles.prompt, badgeSize ? styles.flexFill : styles.strip, !badgeSize && isError && styles.errorStrip]}>
       {badgeSize && <RiskBadge size={badgeSize} />}
-      <View style={styles.filling}>
+      <View style={styles.flexFill}>
         <AppText
           variant={badgeSize && !isError ? 'heading' : 'body'}
           weight="semibold"
@@ -39,5 +39,5 @@ const useStyles = createStylesHook(palette => ({
   prompt: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE},
   strip: {paddingHorizontal: SPACING.md, borderRadius: RADIUS.tile, backgroundColor: palette.surfaceVariant},
   errorStrip: {backgroundColor: palette.errorContainer},
-  filling: {flex: 1},
+  flexFill: {flex: 1},
 }));

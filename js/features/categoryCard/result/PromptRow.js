@@ -9,11 +9,11 @@ import {Prompt} from './Prompt';
 /** The result card while there is no category. An unfinished case can be saved. */
 export function PromptRow({prompt, isCompact}) {
   const canSave = useCardState(state => state.canSave);
-  const {followPrompt, openSaveDialog} = useCardActions();
+  const {scrollToBlockingInput, openSaveDialog} = useCardActions();
   const {isNarrow} = useLayout();
   return (
     <View style={styles.row}>
-      <Prompt prompt={prompt} badgeSize={isCompact || isNarrow ? 'medium' : 'large'} onPress={followPrompt} />
+      <Prompt prompt={prompt} badgeSize={isCompact || isNarrow ? 'medium' : 'large'} onPress={scrollToBlockingInput} />
       {canSave && !isNarrow && (
         <IconButton icon="bookmark-outline" size={20} label={strings.save} isFilled onPress={openSaveDialog} />
       )}

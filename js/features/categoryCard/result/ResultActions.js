@@ -25,7 +25,7 @@ export function useResultActions() {
 /** Copy, then "New case" once copied, and Save when `showsSave`. */
 export function ResultActions({canCopy, canSave, isCopied, copyImpression, startCase, openSaveDialog, showsSave}) {
   const {contentWidth, isWide, isNarrow} = useLayout();
-  const isCrowded = contentWidth / useTheme().totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
+  const hidesSaveLabel = contentWidth / useTheme().totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
   return (
     <View style={styles.actions}>
       {isCopied ? (
@@ -37,7 +37,7 @@ export function ResultActions({canCopy, canSave, isCopied, copyImpression, start
             isIconOnly={isNarrow}
             onPress={copyImpression}
           />
-          <PillButton label={strings.newCase} onPress={startCase} style={styles.filling} />
+          <PillButton label={strings.newCase} onPress={startCase} style={styles.flexFill} />
         </>
       ) : (
         <PillButton
@@ -45,7 +45,7 @@ export function ResultActions({canCopy, canSave, isCopied, copyImpression, start
           icon={isNarrow ? undefined : 'content-copy'}
           isDisabled={!canCopy}
           onPress={copyImpression}
-          style={styles.filling}
+          style={styles.flexFill}
         />
       )}
       {showsSave && (
@@ -53,7 +53,7 @@ export function ResultActions({canCopy, canSave, isCopied, copyImpression, start
           label={strings.save}
           icon="bookmark-outline"
           variant="secondary"
-          isIconOnly={isCrowded || isCopied}
+          isIconOnly={hidesSaveLabel || isCopied}
           isDisabled={!canSave}
           onPress={openSaveDialog}
         />
@@ -64,5 +64,5 @@ export function ResultActions({canCopy, canSave, isCopied, copyImpression, start
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row', gap: SPACING.sm},
-  filling: {flex: 1},
+  flexFill: {flex: 1},
 });

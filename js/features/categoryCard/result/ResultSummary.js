@@ -15,7 +15,7 @@ export function ResultSummary({badgeText, riskLevel, context, title, label, risk
       <View aria-hidden style={isDimmed && styles.dimmed}>
         <AnimatedBadge text={badgeText} riskLevel={riskLevel} size={isCompact ? 'medium' : 'large'} />
       </View>
-      <View accessible style={styles.texts}>
+      <View accessible={!isCompact} style={styles.texts}>
         {context && (
           <Caption weight="semibold" color={isDimmed && isCompact ? 'error' : 'primary'} maxScale={maxScale}>
             {context}

@@ -38,7 +38,7 @@ export function StickyResultCard() {
   const {bottomPadding} = useLayout();
   const height = useSharedValue(CARD_TOP_PADDING + LARGE_BADGE_SIZE + bottomPadding);
   const heightStyle = useAnimatedStyle(() => ({height: height.get()}));
-  const followContentHeight = ({nativeEvent}) =>
+  const animateToContentHeight = ({nativeEvent}) =>
     height.set(withTiming(nativeEvent.layout.height, {duration: ANIMATION_DURATION_MS}));
   return (
     <KeyboardStickyView offset={{opened: bottomPadding - CARD_GAP}}>
@@ -46,7 +46,7 @@ export function StickyResultCard() {
         <View
           role="region"
           aria-label={strings.result}
-          onLayout={followContentHeight}
+          onLayout={animateToContentHeight}
           style={[styles.content, {paddingBottom: bottomPadding}]}>
           <CardContent />
         </View>

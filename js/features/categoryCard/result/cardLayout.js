@@ -6,9 +6,9 @@ import {strings} from '../strings';
 export const CARD_GAP = 10;
 export const CARD_TOP_PADDING = 14;
 
-const MAX_SCREEN_SHARE = 1 / 3;
+const MAX_SCREEN_HEIGHT_RATIO = 1 / 3;
 const MAX_NEXT_STEP_LINE_COUNT = 3;
-// The share of a line that wrapped text fills.
+// The fraction of a line that wrapped text fills.
 const LINE_FILL_RATIO = 0.95;
 
 function estimateLineCount(text, variant, width, scale) {
@@ -31,7 +31,8 @@ function estimateSummaryHeight({badgeText, context = '', title, label, riskText}
 export function planCardLayout({summary, prompt}, {contentWidth, height, bottomPadding}, scale) {
   const promptHeight = prompt ? MIN_TOUCH_SIZE + CARD_GAP : 0;
   const fixedHeight = CARD_TOP_PADDING + 2 * CARD_GAP + promptHeight + BUTTON_HEIGHT + bottomPadding;
-  const freeHeight = height * MAX_SCREEN_SHARE - fixedHeight - estimateSummaryHeight(summary, contentWidth, scale);
+  const freeHeight =
+    height * MAX_SCREEN_HEIGHT_RATIO - fixedHeight - estimateSummaryHeight(summary, contentWidth, scale);
   const freeLineCount = Math.floor(freeHeight / getLineHeight('body', scale));
   const lineCount = summary.isDimmed
     ? 0

@@ -1,4 +1,4 @@
-import {formatAnswer} from '../../../components/AnswerRow';
+import {formatAnswer} from '../../../components/formatAnswer';
 import {formatQuantity, roundToTenth} from '../../../engine/numbers';
 import {strings} from '../strings';
 

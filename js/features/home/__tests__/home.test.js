@@ -36,7 +36,7 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-test('says when nothing matches', async () => {
+test('shows the no-match state', async () => {
   await searchHome('pancreas');
 
   expect(screen.getByText('No matches for “pancreas”')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {launchApp, pressButton, relaunchApp, renderApp} from '../../../../jest/app';
-import {breakStorage, readStoredRecords} from '../../../../jest/storage';
+import {mockStorageFailure, readStoredRecords} from '../../../../jest/storage';
 
 test.each([
   /not a medical device and does not diagnose, treat, cure, or prevent any medical condition/,
@@ -37,9 +37,9 @@ test('shows again when the accepted version differs', async () => {
   expect(screen.getByText('Before you start')).toBeOnTheScreen();
 });
 
-test('says when the acceptance was not stored', async () => {
+test('shows an error when the acceptance was not stored', async () => {
   await renderApp();
-  breakStorage('setItem');
+  mockStorageFailure('setItem');
 
   await pressButton('I understand');
 
@@ -52,7 +52,7 @@ test('reports unreadable settings', async () => {
   expect(screen.getByText(/settings could not be read/)).toBeOnTheScreen();
 });
 
-test('leads to the sources before acceptance', async () => {
+test('navigates to the sources before acceptance', async () => {
   await renderApp();
 
   await pressButton('Sources');

@@ -27,7 +27,7 @@ describe('products', () => {
     },
   );
 
-  test('promises no trial to a user who is not eligible', async () => {
+  test('omits the trial offer for a user who is not eligible', async () => {
     await openPaywall('expired');
 
     expect(getControl('button', 'Subscribe')).toBeEnabled();
@@ -52,10 +52,15 @@ describe('products', () => {
     expect(screen.getByText('$39.99 / year')).toBeOnTheScreen();
   });
 
-  test('disables Subscribe while prices are unavailable', async () => {
+  test('shows "Prices unavailable" when the store is unreachable', async () => {
     await openPaywall('none', {failure: 'unavailable'});
 
     expect(screen.getByText('Prices unavailable')).toBeOnTheScreen();
+  });
+
+  test('disables Subscribe while prices are unavailable', async () => {
+    await openPaywall('none', {failure: 'unavailable'});
+
     expect(getControl('button', 'Subscribe')).toBeDisabled();
   });
 });
@@ -122,7 +127,7 @@ describe('a purchase', () => {
     ['pending', /awaiting approval/],
     ['refused', /declined the purchase/],
     ['unavailable', /could not be reached/],
-  ])('that is %s says so', async (failure, expectedMessage) => {
+  ])('that is %s shows its message', async (failure, expectedMessage) => {
     const billing = await openPaywall('none');
     billing.configure({failure});
 
@@ -131,7 +136,7 @@ describe('a purchase', () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  test('that is approved later continues by itself', async () => {
+  test('that is approved later opens the requested screen', async () => {
     const billing = await openPaywall('none', {failure: 'pending'});
     await pressButton(TRIAL_BUTTON);
 
@@ -145,7 +150,7 @@ describe('Restore', () => {
   test.each([
     [null, /No active subscription was found/],
     ['unavailable', /could not be reached/],
-  ])('with failure %p says what happened', async (failure, expectedMessage) => {
+  ])('with failure %p shows the outcome', async (failure, expectedMessage) => {
     const billing = await openPaywall('expired');
     billing.configure({failure});
 

@@ -56,13 +56,13 @@ describe('Review missed', () => {
     expect(listMissedIds(attempts)).toEqual(['tiradsPitfalls-10']);
   });
 
-  test('leaves out a question that no longer exists', () => {
+  test('omits a question that no longer exists', () => {
     const answers = [{questionId: 'removed', chosenIndex: 0, correct: false}];
 
     expect(listMissedIds([buildAttempt(pack, {score: 0, answers})])).toEqual([]);
   });
 
-  test('leaves out the chosen option once the pack has changed', () => {
+  test('omits the chosen option once the pack has changed', () => {
     expect(
       summarizePack([buildAttempt(pack, {score: 9, packVersion: '0'})]).missedAnswers[0].chosenIndex,
     ).toBeUndefined();

@@ -3,10 +3,10 @@ import {getPack} from '../../../../dev/bundledContent';
 import {buildAttempt} from '../../../../dev/sampleData';
 import {launchApp, pressButton, pressControl, relaunchApp} from '../../../../jest/app';
 import {getResultCard} from '../../../../jest/categoryCard';
-import {breakStorage, readStoredRecords, repairStorage} from '../../../../jest/storage';
+import {mockStorageFailure, readStoredRecords, restoreStorageMethods} from '../../../../jest/storage';
 
 const pack = getPack('lungradsSizeThresholds');
-const sevenOfTen = buildAttempt(pack, {score: 7});
+const completedAttempt = buildAttempt(pack, {score: 7});
 const [firstQuestion] = pack.questions;
 const missedQuestions = pack.questions.slice(7);
 const readAttempts = () => readStoredRecords('attempt:');
@@ -22,7 +22,7 @@ async function startPack() {
   await pressButton(pack.title);
 }
 
-async function giveAnswers(answers) {
+async function submitAnswers(answers) {
   for (const {questionId, chosenIndex} of answers) {
     await pressControl('radio', pack.questionsById.get(questionId).options[chosenIndex]);
     await pressButton(/^(Next|See results)$/);
@@ -32,7 +32,7 @@ async function giveAnswers(answers) {
 describe('a pack completed with 7 of 10 correct', () => {
   beforeEach(async () => {
     await startPack();
-    await giveAnswers(sevenOfTen.answers);
+    await submitAnswers(completedAttempt.answers);
   });
 
   test('scores 70%', () => {
@@ -51,7 +51,7 @@ describe('a pack completed with 7 of 10 correct', () => {
     expect(listShownQuestions()).toEqual(missedQuestions);
   });
 
-  test('starts over on Retry', async () => {
+  test('restarts on Retry', async () => {
     await pressButton('Retry');
 
     expect(screen.getByText('Question 1 of 10')).toBeOnTheScreen();
@@ -77,7 +77,7 @@ test('a second tap does not answer again', async () => {
 
 test('resumes at the same question after a relaunch', async () => {
   await startPack();
-  await giveAnswers(sevenOfTen.answers.slice(0, 3));
+  await submitAnswers(completedAttempt.answers.slice(0, 3));
   await relaunchApp();
   await pressButton('Self-Assessment');
 
@@ -88,16 +88,26 @@ test('resumes at the same question after a relaunch', async () => {
 
 test('a failed save can be retried', async () => {
   await startPack();
-  breakStorage('setItem');
+  mockStorageFailure('setItem');
   await pressControl('radio', firstQuestion.options[0]);
-  repairStorage();
+  restoreStorageMethods();
 
   await pressButton('Retry');
 
   expect(await readAttempts()).toMatchObject([{answers: [{chosenIndex: 0}]}]);
 });
 
-test('an attempt in progress on a changed pack starts over', async () => {
+test('Results reports an attempt whose last write failed', async () => {
+  await openSelfAssessment([buildAttempt(pack, {score: 7, answerCount: 9})]);
+  await pressButton('Resume');
+  mockStorageFailure('setItem');
+
+  await submitAnswers(completedAttempt.answers.slice(9));
+
+  expect(screen.getByText('Your progress could not be saved.')).toBeOnTheScreen();
+});
+
+test('an attempt in progress on a changed pack restarts', async () => {
   await openSelfAssessment([buildAttempt(pack, {score: 3, answerCount: 3, packVersion: '0'})]);
 
   await pressButton(pack.title);
@@ -106,7 +116,7 @@ test('an attempt in progress on a changed pack starts over', async () => {
 });
 
 test('shows accuracy by system', async () => {
-  await openSelfAssessment([sevenOfTen]);
+  await openSelfAssessment([completedAttempt]);
 
   await pressControl('radio', 'Accuracy');
 
@@ -115,12 +125,12 @@ test('shows accuracy by system', async () => {
 
 describe('Review missed', () => {
   beforeEach(async () => {
-    await openSelfAssessment([sevenOfTen]);
+    await openSelfAssessment([completedAttempt]);
     await pressButton('Review missed');
   });
 
   test.each([
-    ['chosen answer', missedQuestions[0].options[sevenOfTen.answers[7].chosenIndex]],
+    ['chosen answer', missedQuestions[0].options[completedAttempt.answers[7].chosenIndex]],
     ['correct answer', missedQuestions[0].options[missedQuestions[0].correctIndex]],
     ['explanation', missedQuestions[0].explanation],
   ])('expands a question to its %s', async (partName, text) => {
@@ -132,9 +142,9 @@ describe('Review missed', () => {
   test('changes no attempt when it is practiced', async () => {
     await pressButton('Practice 3 questions');
 
-    await giveAnswers(buildAttempt(pack, {score: 10}).answers.slice(7));
+    await submitAnswers(buildAttempt(pack, {score: 10}).answers.slice(7));
 
-    expect(await readAttempts()).toEqual([sevenOfTen]);
+    expect(await readAttempts()).toEqual([completedAttempt]);
   });
 });
 

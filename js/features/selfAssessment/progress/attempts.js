@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 
 export const PRACTICE_RUN_LENGTH = 10;
 
-function drawQuestions(questions, count) {
+function sampleQuestions(questions, count) {
   return questions
     .map(question => ({question, sortKey: Math.random()}))
     .sort((first, second) => first.sortKey - second.sortKey)
@@ -11,7 +11,7 @@ function drawQuestions(questions, count) {
 }
 
 export function createAttempt(pack) {
-  const questions = pack.isPractice ? drawQuestions(pack.questions, PRACTICE_RUN_LENGTH) : pack.questions;
+  const questions = pack.isPractice ? sampleQuestions(pack.questions, PRACTICE_RUN_LENGTH) : pack.questions;
   return {
     id: uuid.v4(),
     packId: pack.id,

@@ -5,15 +5,15 @@ import {RADIUS, SPACING} from '../../../theme/metrics';
 import {createStylesHook, useTheme} from '../../../theme/ThemeProvider';
 import {strings} from '../strings';
 
-const VERDICTS = {
+const ANSWER_STATUS_STYLES = {
   correct: {riskLevel: 'low', icon: 'check-circle', label: strings.correctAnswer},
   incorrect: {riskLevel: 'veryHigh', icon: 'close-circle', label: strings.incorrect},
 };
 
-/** `verdict` is 'correct', 'incorrect' or undefined. */
-export function AnswerOption({text, verdict, isChosen, isDisabled, onPress}) {
+/** `answerStatus` is 'correct', 'incorrect' or undefined. */
+export function AnswerOption({text, answerStatus, isChosen, isDisabled, onPress}) {
   const styles = useStyles();
-  const {riskLevel, icon, label} = VERDICTS[verdict] ?? {};
+  const {riskLevel, icon, label} = ANSWER_STATUS_STYLES[answerStatus] ?? {};
   const colors = useTheme().palette.risk[riskLevel];
   return (
     <Touchable

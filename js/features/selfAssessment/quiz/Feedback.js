@@ -9,12 +9,12 @@ import {strings} from '../strings';
 
 export function Feedback({question, isCorrect, onLayout}) {
   const styles = useStyles();
-  const verdict = isCorrect ? strings.correct : strings.incorrect;
-  useAnnouncement(verdict);
+  const answerStatus = isCorrect ? strings.correct : strings.incorrect;
+  useAnnouncement(answerStatus);
   return (
     <Card onLayout={onLayout}>
       <View style={styles.header}>
-        <AppText variant="heading">{verdict}</AppText>
+        <AppText variant="heading">{answerStatus}</AppText>
         <View style={styles.tag}>
           <AppText variant="caption" weight="medium" color="onPrimaryContainer">
             {strings.tags[question.tag]}

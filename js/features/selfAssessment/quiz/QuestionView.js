@@ -15,7 +15,7 @@ const MAX_LARGE_STEM_LENGTH = 130;
 // The height of the options that stay visible above the explanation.
 const FEEDBACK_TOP_MARGIN = 140;
 
-function getVerdict(question, optionIndex, answer) {
+function getAnswerStatus(question, optionIndex, answer) {
   if (answer && optionIndex === question.correctIndex) {
     return 'correct';
   }
@@ -25,7 +25,7 @@ function getVerdict(question, optionIndex, answer) {
 export function QuestionView({question, answer, onChoose}) {
   const scrollViewRef = useRef(null);
   const isMotionReduced = useReducedMotion();
-  const revealFeedback = ({nativeEvent}) =>
+  const scrollToFeedback = ({nativeEvent}) =>
     scrollViewRef.current?.scrollTo({y: nativeEvent.layout.y - FEEDBACK_TOP_MARGIN, animated: !isMotionReduced});
   return (
     <ScrollBody ref={scrollViewRef} hasFooter>
@@ -36,10 +36,10 @@ export function QuestionView({question, answer, onChoose}) {
         style={styles.stem}>
         {question.stem}
       </AppText>
-      {question.findings && (
-        <Card style={styles.findings}>
-          {question.findings.map(finding => (
-            <AnswerRow key={finding.input.id} {...finding} isDense />
+      {question.caseAnswers && (
+        <Card style={styles.caseCard}>
+          {question.caseAnswers.map(caseAnswer => (
+            <AnswerRow key={caseAnswer.input.id} {...caseAnswer} isDense />
           ))}
           <Caption style={styles.note}>{strings.practiceNote}</Caption>
         </Card>
@@ -49,21 +49,21 @@ export function QuestionView({question, answer, onChoose}) {
           <AnswerOption
             key={text}
             text={text}
-            verdict={getVerdict(question, optionIndex, answer)}
+            answerStatus={getAnswerStatus(question, optionIndex, answer)}
             isChosen={optionIndex === answer?.chosenIndex}
             isDisabled={answer !== undefined}
             onPress={() => onChoose(optionIndex)}
           />
         ))}
       </View>
-      {answer && <Feedback question={question} isCorrect={answer.correct} onLayout={revealFeedback} />}
+      {answer && <Feedback question={question} isCorrect={answer.correct} onLayout={scrollToFeedback} />}
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
   stem: {marginVertical: SPACING.sm},
-  findings: {gap: 0, paddingVertical: SPACING.sm},
+  caseCard: {gap: 0, paddingVertical: SPACING.sm},
   note: {paddingVertical: SPACING.xs},
   options: {gap: 10},
 });

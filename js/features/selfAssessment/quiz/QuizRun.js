@@ -10,10 +10,11 @@ import {SPACING} from '../../../theme/metrics';
 import {ProgressBar} from '../ProgressBar';
 import {resolveQuestion} from '../resolveQuestion';
 import {strings} from '../strings';
+import {UnsavedAttemptBanner} from '../UnsavedAttemptBanner';
 import {QuestionView} from './QuestionView';
 
 /** Asks `questions` from the first one without an answer, then opens Results. A review has no `packId`. */
-export function QuizRun({navigation, title, packId, questions, initialAnswers = [], onAnswersChange}) {
+export function QuizRun({navigation, title, packId, questions, initialAnswers = [], unsavedAttempt, onAnswersChange}) {
   const {systemsById} = useContent();
   const [answers, setAnswers] = useState(initialAnswers);
   const [questionIndex, setQuestionIndex] = useState(initialAnswers.length);
@@ -35,7 +36,7 @@ export function QuizRun({navigation, title, packId, questions, initialAnswers = 
     const missedAnswers = answers.flatMap(({correct, chosenIndex}, index) =>
       correct ? [] : {question: questions[index], chosenIndex},
     );
-    navigation.replace(ROUTES.results, {packId, questionCount: questions.length, missedAnswers});
+    navigation.replace(ROUTES.results, {packId, questionCount: questions.length, missedAnswers, unsavedAttempt});
   }
 
   return (
@@ -59,6 +60,7 @@ export function QuizRun({navigation, title, packId, questions, initialAnswers = 
       }>
       <View style={styles.progress}>
         <ProgressBar label={strings.progress} value={questionIndex + 1} max={questions.length} />
+        {unsavedAttempt && <UnsavedAttemptBanner attempt={unsavedAttempt} />}
       </View>
       <QuestionView key={questionIndex} question={question} answer={answer} onChoose={chooseOption} />
     </Screen>
@@ -66,5 +68,5 @@ export function QuizRun({navigation, title, packId, questions, initialAnswers = 
 }
 
 const styles = StyleSheet.create({
-  progress: {paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
+  progress: {gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm},
 });

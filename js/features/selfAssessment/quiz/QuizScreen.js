@@ -1,29 +1,21 @@
 import {useState} from 'react';
 import {LoadingScreen} from '../../../components/LoadingScreen';
-import {useSetSnackbar} from '../../../components/Snackbar';
 import {useContent} from '../../../content/ContentProvider';
 import {useStorage} from '../../../storage/StorageProvider';
 import {getPackTitle} from '../packTitles';
 import {createAttempt, setAttemptAnswers} from '../progress/attempts';
 import {useProgress} from '../progress/useProgress';
-import {strings} from '../strings';
 import {QuizRun} from './QuizRun';
 
 function PackQuiz({navigation, pack, resumableAttempt}) {
   const {attempts} = useStorage();
-  const setSnackbar = useSetSnackbar();
+  const [unsavedAttempt, setUnsavedAttempt] = useState();
   const [attempt] = useState(() => resumableAttempt ?? createAttempt(pack));
 
   function saveAnswers(answers) {
-    // A pending Retry would write fewer answers over these.
-    setSnackbar(null);
-    attempts.saveRecord(setAttemptAnswers(attempt, answers)).catch(() =>
-      setSnackbar({
-        message: strings.answerNotSaved,
-        actionLabel: strings.retry,
-        onAction: () => saveAnswers(answers),
-      }),
-    );
+    const answeredAttempt = setAttemptAnswers(attempt, answers);
+    setUnsavedAttempt(undefined);
+    attempts.saveRecord(answeredAttempt).catch(() => setUnsavedAttempt(answeredAttempt));
   }
 
   return (
@@ -33,6 +25,7 @@ function PackQuiz({navigation, pack, resumableAttempt}) {
       packId={pack.id}
       questions={attempt.questionIds.map(questionId => pack.questionsById.get(questionId))}
       initialAnswers={attempt.answers}
+      unsavedAttempt={unsavedAttempt}
       onAnswersChange={saveAnswers}
     />
   );

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {formatAnswer} from '../../../components/AnswerRow';
+import {formatAnswer} from '../../../components/formatAnswer';
 import {AppText, Caption} from '../../../components/AppText';
 import {ListCard} from '../../../components/Card';
 import {Icon} from '../../../components/Icon';
@@ -12,8 +12,8 @@ import {OpenCaseButton} from '../OpenCaseButton';
 import {resolveQuestion} from '../resolveQuestion';
 import {strings} from '../strings';
 
-function formatFindings(findings) {
-  return findings.map(({input, value}) => `${input.label}: ${formatAnswer(input, value)}`).join(' · ');
+function formatCaseAnswers(caseAnswers) {
+  return caseAnswers.map(({input, value}) => `${input.label}: ${formatAnswer(input, value)}`).join(' · ');
 }
 
 function MissedQuestion({missedAnswer, previewsAnswer}) {
@@ -28,7 +28,7 @@ function MissedQuestion({missedAnswer, previewsAnswer}) {
       <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)} style={styles.header}>
         <View style={styles.texts}>
           <AppText>{question.stem}</AppText>
-          {question.findings && <Caption>{formatFindings(question.findings)}</Caption>}
+          {question.caseAnswers && <Caption>{formatCaseAnswers(question.caseAnswers)}</Caption>}
           {previewsAnswer && !isExpanded && (
             <Caption weight="semibold" style={styles.correct}>
               {correctOption}

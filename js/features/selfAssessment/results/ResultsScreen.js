@@ -12,6 +12,7 @@ import {getPackSystemName, getPackTitle} from '../packTitles';
 import {getPercentage} from '../progress/attempts';
 import {useProgress} from '../progress/useProgress';
 import {strings} from '../strings';
+import {UnsavedAttemptBanner} from '../UnsavedAttemptBanner';
 import {MissedQuestionList} from './MissedQuestionList';
 import {ScoreRing} from './ScoreRing';
 
@@ -19,9 +20,9 @@ function describeBestScore(percentage, {bestPercentage}) {
   return bestPercentage > percentage ? strings.previousBest(bestPercentage) : strings.newBest;
 }
 
-/** Route params: `questionCount`, `missedAnswers`, and `packId` unless the run was a review. */
+/** Route params: `questionCount`, `missedAnswers`, `packId` unless it was a review, and any `unsavedAttempt`. */
 export function ResultsScreen({navigation, route}) {
-  const {packId, questionCount, missedAnswers} = route.params;
+  const {packId, questionCount, missedAnswers, unsavedAttempt} = route.params;
   const {packsById, systemsById} = useContent();
   const {progressByPackId} = useProgress();
   const pack = packsById.get(packId);
@@ -40,6 +41,7 @@ export function ResultsScreen({navigation, route}) {
         </Footer>
       }>
       <ScrollBody hasFooter style={missedAnswers.length === 0 && styles.centeredBody}>
+        {unsavedAttempt && <UnsavedAttemptBanner attempt={unsavedAttempt} />}
         <ScoreRing percentage={percentage} />
         <View>
           <AppText variant="heading" style={styles.centeredText}>

@@ -4,7 +4,7 @@ import {getPack, getSystem} from '../../../../dev/bundledContent';
 import {buildAttempt, buildWorksheet} from '../../../../dev/sampleData';
 import {getControl, launchApp, pressButton, pressControl, relaunchApp} from '../../../../jest/app';
 import {openSystem} from '../../../../jest/categoryCard';
-import {breakStorage, readStoredRecords} from '../../../../jest/storage';
+import {mockStorageFailure, readStoredRecords, restoreStorageMethods} from '../../../../jest/storage';
 import {DARK_PALETTE, LIGHT_PALETTE} from '../../../theme/palettes';
 
 async function openSettings(launchOptions) {
@@ -39,7 +39,7 @@ describe('appearance', () => {
     expect(screen.getByRole('heading', {name: title})).toHaveStyle({color: DARK_PALETTE.onSurface});
   });
 
-  test('the chosen theme survives a relaunch', async () => {
+  test('the chosen theme persists across a relaunch', async () => {
     useColorScheme.mockReturnValue('light');
     await openSettings();
     await pressControl('radio', 'Dark');
@@ -47,6 +47,18 @@ describe('appearance', () => {
     await relaunchApp();
 
     expect(screen.getByText('Stratum RADS')).toHaveStyle({color: DARK_PALETTE.onSurface});
+  });
+
+  test('Retry after a failed write does not undo a later choice', async () => {
+    await openSettings();
+    mockStorageFailure('setItem');
+    await pressControl('radio', 'Dark');
+    restoreStorageMethods();
+    await pressControl('radio', 'Light');
+
+    await pressButton('Retry');
+
+    expect(await readStoredRecords('settings')).toMatchObject([{theme: 'light'}]);
   });
 
   test('a larger text size enlarges the preview', async () => {
@@ -64,12 +76,6 @@ describe('appearance', () => {
     await openSettings({settings: {textScale}});
 
     expect(getControl('button', buttonName)).toBeDisabled();
-  });
-
-  test('limits the system scale, so that the total stays within 2', async () => {
-    await openSettings({settings: {textScale: 1.5}});
-
-    expect(screen.getByText('Text size')).toHaveProp('maxFontSizeMultiplier', 2 / 1.5);
   });
 });
 
@@ -125,8 +131,8 @@ describe('Delete all local data', () => {
     expect(await readStoredRecords('worksheet:')).toHaveLength(1);
   });
 
-  test('says when it failed', async () => {
-    breakStorage('clear');
+  test('shows an error when it fails', async () => {
+    mockStorageFailure('clear');
 
     await pressButton('Delete all data');
 

@@ -5,7 +5,7 @@ import {launchApp, pressButton} from '../../../../jest/app';
 import {getResultCard, saveWorksheet} from '../../../../jest/categoryCard';
 import {readStoredRecords} from '../../../../jest/storage';
 
-const BANNER = 'Guideline updated; category recomputed.';
+const CONTENT_UPDATE_MESSAGE = 'Guideline updated; category recomputed.';
 
 async function reopenWorksheet(fields) {
   const worksheet = {...buildWorksheet(getSystem('lungrads'), {label: 'Old'}), contentVersion: 'v1.1', ...fields};
@@ -18,13 +18,13 @@ async function reopenWorksheet(fields) {
 test('shows the banner for an older contentVersion', async () => {
   await reopenWorksheet();
 
-  expect(screen.getByText(BANNER)).toBeOnTheScreen();
+  expect(screen.getByText(CONTENT_UPDATE_MESSAGE)).toBeOnTheScreen();
 });
 
 test('shows no banner for the current contentVersion', async () => {
   await reopenWorksheet({contentVersion: getSystem('lungrads').contentVersion});
 
-  expect(screen.queryByText(BANNER)).toBeNull();
+  expect(screen.queryByText(CONTENT_UPDATE_MESSAGE)).toBeNull();
 });
 
 test('names the earlier category when it changed', async () => {

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {getSystem} from '../../../../dev/bundledContent';
 import {buildWorksheet} from '../../../../dev/sampleData';
 import {launchApp, pasteText, pressButton} from '../../../../jest/app';
-import {breakStorage, readStoredRecords, repairStorage} from '../../../../jest/storage';
+import {mockStorageFailure, readStoredRecords, restoreStorageMethods} from '../../../../jest/storage';
 
 const worksheet = buildWorksheet(getSystem('lungrads'), {label: 'Test 1'});
 
@@ -51,14 +51,16 @@ test('Rename changes only the label', async () => {
   expect(await readStoredRecords('worksheet:')).toEqual([{...worksheet, label: 'Renamed'}]);
 });
 
-test('a failed deletion says so and keeps the row', async () => {
+test.each([
+  ['shows the error', 'The worksheet could not be deleted.'],
+  ['keeps the row', 'Test 1'],
+])('a failed deletion %s', async (behavior, expectedText) => {
   await openList();
-  breakStorage('removeItem');
+  mockStorageFailure('removeItem');
 
   await chooseFromMenu('Delete');
 
-  expect(screen.getByText('The worksheet could not be deleted.')).toBeOnTheScreen();
-  expect(screen.getByText('Test 1')).toBeOnTheScreen();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each(['Test 1', '1 saved item could not be read.'])('shows %j beside a corrupt record', async text => {
@@ -68,16 +70,16 @@ test.each(['Test 1', '1 saved item could not be read.'])('shows %j beside a corr
 });
 
 test('a failed read can be retried', async () => {
-  breakStorage('getAllKeys');
+  mockStorageFailure('getAllKeys');
   await openList();
-  repairStorage();
+  restoreStorageMethods();
 
   await pressButton('Retry');
 
   expect(screen.getByText('Test 1')).toBeOnTheScreen();
 });
 
-test('a worksheet of an unknown system says why it does not open', async () => {
+test('a worksheet of an unknown system shows the unavailable message', async () => {
   await openList({worksheets: [{...worksheet, systemId: 'birads'}]});
 
   await pressButton('Test 1');

@@ -1,7 +1,7 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import {advanceTime, getControl, pasteText, pressButton, relaunchApp, typeText} from '../../../../jest/app';
 import {getResultCard, launchCard, saveWorksheet} from '../../../../jest/categoryCard';
-import {breakStorage, readStoredRecords, repairStorage, suspendWrites} from '../../../../jest/storage';
+import {mockStorageFailure, readStoredRecords, restoreStorageMethods, suspendWrites} from '../../../../jest/storage';
 
 const readWorksheets = () => readStoredRecords('worksheet:');
 
@@ -54,13 +54,19 @@ test('the dialog warns against patient identifiers', async () => {
   expect(screen.getByText(/patient identifiers/)).toBeOnTheScreen();
 });
 
-test('a label of 61 characters is refused with the limit', async () => {
-  await pressButton('Save');
+describe('a label of 61 characters', () => {
+  beforeEach(async () => {
+    await pressButton('Save');
+    await pasteText('Label (optional)', 'x'.repeat(61));
+  });
 
-  await pasteText('Label (optional)', 'x'.repeat(61));
+  test('shows the limit', () => {
+    expect(screen.getByText('Shorten the label to 60 characters.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByText('Shorten the label to 60 characters.')).toBeOnTheScreen();
-  expect(getControl('button', 'Save worksheet')).toBeDisabled();
+  test('cannot be saved', () => {
+    expect(getControl('button', 'Save worksheet')).toBeDisabled();
+  });
 });
 
 test('a double tap saves once', async () => {
@@ -77,16 +83,16 @@ test('a double tap saves once', async () => {
 
 describe('after a failed write', () => {
   beforeEach(async () => {
-    breakStorage('setItem');
+    mockStorageFailure('setItem');
     await saveWorksheet('Test 1');
   });
 
-  test('the dialog says so', () => {
+  test('the dialog shows the error', () => {
     expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
   });
 
   test('a retry saves the same label and inputs', async () => {
-    repairStorage();
+    restoreStorageMethods();
 
     await pressButton('Save worksheet');
 

@@ -26,12 +26,12 @@ const TEXTS = [
 
 const actionArbitrary = fc.record({
   kind: fc.oneof({weight: 99, arbitrary: fc.constant('useControl')}, {weight: 1, arbitrary: fc.constant('relaunch')}),
-  controlNumber: fc.nat(),
+  controlIndex: fc.nat(),
   text: fc.constantFrom(...TEXTS),
 });
 
 /** Runs in the page. Scrolls one of the controls on top into view and describes it. Links would leave the app. */
-async function pickControl(controlNumber) {
+async function pickControl(controlIndex) {
   await new Promise(requestAnimationFrame);
   const scope = [...document.querySelectorAll('[role="dialog"], [data-testid="menu-view"]')].at(-1) ?? document;
   const roles = ['button', 'radio', 'checkbox', 'switch', 'tab'];
@@ -39,7 +39,7 @@ async function pickControl(controlNumber) {
     .filter(control => control.checkVisibility() && !control.closest('[aria-hidden="true"], [aria-disabled="true"]'))
     // With all eight chips on offer, few cases would be finished.
     .filter(control => !control.matches('[aria-label="Systems"] > :not(:last-child)'));
-  const control = controls[controlNumber % controls.length] ?? document.body;
+  const control = controls[controlIndex % controls.length] ?? document.body;
   control.scrollIntoView({block: 'nearest', inline: 'nearest'});
   const {x, y, width, height} = control.getBoundingClientRect();
   return {
@@ -55,12 +55,12 @@ async function listRecordKeys(page) {
 }
 
 /** Returns how many stored records the action is allowed to remove. */
-async function performAction(page, {kind, controlNumber, text}) {
+async function performAction(page, {kind, controlIndex, text}) {
   if (kind === 'relaunch') {
     await relaunchApp(page);
     return 0;
   }
-  const {x, y, name, isField} = await page.evaluate(pickControl, controlNumber);
+  const {x, y, name, isField} = await page.evaluate(pickControl, controlIndex);
   await page.mouse.click(x, y);
   if (isField) {
     await page.keyboard.press('ControlOrMeta+A');

@@ -1,9 +1,9 @@
 import {getPack} from '../../dev/bundledContent';
 import {buildAttempt} from '../../dev/sampleData';
 import {tapButton, tapControl, tapLocator} from '../support/app';
-import {giveAnswers} from '../support/quiz';
+import {submitAnswers} from '../support/quiz';
 
-export const quizScenes = {
+export const quizScenarios = {
   async questionPack({page, launch, capture}) {
     const pack = getPack('lungradsSizeThresholds');
     const attempts = [
@@ -18,7 +18,7 @@ export const quizScenes = {
     await tapButton(page, /Resume$/);
     await capture('question');
     const [ninthAnswer, tenthAnswer] = buildAttempt(pack, {score: 7}).answers.slice(8);
-    await giveAnswers(page, pack, [ninthAnswer]);
+    await submitAnswers(page, pack, [ninthAnswer]);
     await tapLocator(page.getByRole('radio').nth(tenthAnswer.chosenIndex));
     await capture('feedback');
     await tapButton(page, 'See results');

@@ -6,7 +6,7 @@ import {evaluateCategory} from '../../js/engine/evaluateCategory';
 import {getControl, tapButton, tapControl} from '../support/app';
 import {enterCase, enterInputs, openSystem} from '../support/categoryCard';
 
-export const cardScenes = {
+export const cardScenarios = {
   async lungCard({page, launch, capture}) {
     await launch();
     await openSystem(page, 'lungrads');
@@ -80,7 +80,7 @@ function buildLongestWorksheet(system, label, getLength) {
   return buildWorksheet(system, {label, inputs: longest.inputs});
 }
 
-function createLongestTextScene(system) {
+function createLongestTextScenario(system) {
   return async ({page, launch, capture}) => {
     const worksheets = [
       buildLongestWorksheet(system, 'Longest form', evaluation => evaluation.visibleInputs.length),
@@ -99,6 +99,6 @@ function createLongestTextScene(system) {
   };
 }
 
-export const longestTextScenes = Object.fromEntries(
-  systems.map(system => [`${system.id}Longest`, createLongestTextScene(system)]),
+export const longestTextScenarios = Object.fromEntries(
+  systems.map(system => [`${system.id}Longest`, createLongestTextScenario(system)]),
 );

@@ -3,26 +3,31 @@ import {buildWorksheet} from '../../dev/sampleData';
 import {getControl, tapButton, tapControl} from '../support/app';
 import {openSystem} from '../support/categoryCard';
 
-const EARLIER = '2026-12-18T10:00:00.000Z';
+const PAST_TIMESTAMP = '2026-12-18T10:00:00.000Z';
 
 function buildSampleWorksheets() {
   return [
     buildWorksheet(getSystem('lungrads'), {label: 'Baseline solid nodule'}),
     buildWorksheet(getSystem('lirads'), {label: 'Tumor board, case 2'}),
     buildWorksheet(getSystem('crads'), {label: 'A label that takes up every one of the sixty characters here'}),
-    buildWorksheet(getSystem('orads'), {id: 'unlabeled', label: '', inputs: {modality: 'us'}, updatedAt: EARLIER}),
+    buildWorksheet(getSystem('orads'), {
+      id: 'unlabeled',
+      label: '',
+      inputs: {modality: 'us'},
+      updatedAt: PAST_TIMESTAMP,
+    }),
     buildWorksheet(getSystem('tirads'), {
       label: 'Teaching file',
       contentVersion: '2016',
       categoryCode: 'TR3',
       displayCode: 'TR3',
       riskLevel: 'intermediate',
-      updatedAt: EARLIER,
+      updatedAt: PAST_TIMESTAMP,
     }),
   ];
 }
 
-export const referenceScenes = {
+export const referenceScenarios = {
   async home({page, launch, capture}) {
     await launch({settings: {disclaimerAcceptedVersion: undefined}});
     await capture('disclaimer');

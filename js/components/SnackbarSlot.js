@@ -1,47 +1,17 @@
-import {createContext, useContext, useEffect, useState} from 'react';
 import {View} from 'react-native';
 import {BUTTON_HEIGHT, RADIUS, SPACING} from '../theme/metrics';
 import {createStylesHook} from '../theme/ThemeProvider';
 import {MAX_FIXED_TEXT_SCALE} from '../theme/typography';
 import {AppText} from './AppText';
+import {useSetSnackbar, useSnackbar} from './SnackbarProvider';
 import {TextButton} from './TextButton';
-import {useAnnouncement} from './useAnnouncement';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
 const MAX_WIDTH = 400;
-
-const SnackbarContext = createContext();
-const SetSnackbarContext = createContext();
-
-export function SnackbarProvider({children}) {
-  const [snackbar, setSnackbar] = useState(null);
-  useAnnouncement(snackbar?.message);
-
-  useEffect(() => {
-    if (!snackbar) {
-      return undefined;
-    }
-    const timeoutId = setTimeout(() => setSnackbar(null), snackbar.onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [snackbar]);
-
-  return (
-    <SetSnackbarContext value={setSnackbar}>
-      <SnackbarContext value={snackbar}>{children}</SnackbarContext>
-    </SetSnackbarContext>
-  );
-}
-
-/** Returns `setSnackbar({message, actionLabel, onAction})`. Null hides the snackbar. */
-export function useSetSnackbar() {
-  return useContext(SetSnackbarContext);
-}
 
 /** Draws the current snackbar at the bottom of its parent. */
 export function SnackbarSlot({bottomInset}) {
   const styles = useStyles();
-  const snackbar = useContext(SnackbarContext);
+  const snackbar = useSnackbar();
   const setSnackbar = useSetSnackbar();
 
   function handleAction() {

@@ -1,11 +1,13 @@
 import {useBillingActions} from '../billing/EntitlementProvider';
-import {useSetSnackbar} from './Snackbar';
+import {useSetSnackbar} from './SnackbarProvider';
 import {strings} from './strings';
+import {useAsyncAction} from './useAsyncAction';
 
 /** Restore and Manage subscription, with the messages that the Paywall and Settings share. */
-export function useStoreActions() {
+export function useSubscriptionActions() {
   const billingActions = useBillingActions();
   const setSnackbar = useSetSnackbar();
+  const {runAction, isRunning} = useAsyncAction();
 
   async function restorePurchases() {
     try {
@@ -20,5 +22,5 @@ export function useStoreActions() {
     return billingActions.openManagePage().catch(() => setSnackbar({message: strings.manageFailed}));
   }
 
-  return {restorePurchases, openManagePage};
+  return {restorePurchases: () => runAction(restorePurchases), isRestoring: isRunning, openManagePage};
 }

@@ -7,28 +7,28 @@ async function openPaywall({page, launch}, query) {
   await openSystem(page, 'lirads');
 }
 
-export const paywallScenes = {
-  async paywall(scene) {
-    const {page, capture} = scene;
-    await openPaywall(scene, 'billing=none&failure=pending');
+export const paywallScenarios = {
+  async paywall(scenario) {
+    const {page, capture} = scenario;
+    await openPaywall(scenario, 'billing=none&failure=pending');
     await capture('trial-offer', {scrolls: true});
     await tapButton(page, /^Subscribe/);
     await capture('pending');
-    await openPaywall(scene, 'billing=expired&failure=refused');
+    await openPaywall(scenario, 'billing=expired&failure=refused');
     await tapButton(page, 'Restore');
     await capture('nothing-to-restore');
     await tapButton(page, 'Subscribe');
     await capture('refused');
-    await openPaywall(scene, 'billing=paymentProblem');
+    await openPaywall(scenario, 'billing=paymentProblem');
     await capture('payment-problem');
-    await openPaywall(scene, 'billing=none&failure=unavailable');
+    await openPaywall(scenario, 'billing=none&failure=unavailable');
     await capture('prices-unavailable');
   },
 
-  async slowStore(scene) {
-    const {page, capture} = scene;
+  async slowStore(scenario) {
+    const {page, capture} = scenario;
     await page.clock.install();
-    await openPaywall(scene, 'billing=none&delayMs=600000');
+    await openPaywall(scenario, 'billing=none&delayMs=600000');
     await capture('checking');
     await page.clock.fastForward('10');
     await page.getByRole('progressbar', {name: 'Loading prices'}).waitFor();
