@@ -6,7 +6,7 @@ export function createEmptyExam(findingCount) {
   return {examInputs: {}, findingInputs: Array.from({length: findingCount}, () => ({}))};
 }
 
-function isExamInput(system, inputId) {
+export function isExamInput(system, inputId) {
   return system.findings?.examInputIds.includes(inputId) ?? false;
 }
 

@@ -25,12 +25,12 @@ export function applyChange(system, inputs, {input, value}) {
   return {...otherInputs, [input.id]: value};
 }
 
-/** Returns each of `changes` that gives a reportable result, with its `category`. */
+/** Adds to each of `changes` its `category`, which is undefined when the result is not complete. */
 function evaluateChanges(system, evaluation, changes) {
-  return changes.flatMap(change => {
+  return changes.map(change => {
     const {category, inputs} = evaluateCategory(system, applyChange(system, evaluation.inputs, change));
     const clearedAnswerCount = Object.keys(evaluation.inputs).filter(inputId => !(inputId in inputs)).length;
-    return category?.isReportable ? [{...change, category, clearedAnswerCount}] : [];
+    return {...change, category, clearedAnswerCount};
   });
 }
 
@@ -45,10 +45,11 @@ function findNumberChanges(system, evaluation, input) {
     .reverse()
     .map(threshold => ({input, direction: 'below', threshold, value: getValueBelow(input, threshold)}));
   const {displayCode, nextStep} = evaluation.category;
-  const changesResult = ({category}) => category.displayCode !== displayCode || category.nextStep !== nextStep;
-  return [changesAbove, changesBelow].flatMap(
-    changes => evaluateChanges(system, evaluation, changes).find(changesResult) ?? [],
-  );
+  const changesResult = ({category}) => category?.displayCode !== displayCode || category.nextStep !== nextStep;
+  // The search ends at a threshold without a result too; naming a farther one would imply no change in between.
+  return [changesAbove, changesBelow]
+    .map(changes => evaluateChanges(system, evaluation, changes).find(changesResult))
+    .filter(change => change?.category?.isReportable);
 }
 
 /** Returns the other values of `input`, with the options next to the current one first. */
@@ -73,10 +74,14 @@ function findAnswerChanges(system, evaluation) {
     .filter(input => input.kind !== 'number' && input.section !== 'report' && !input.parentInputId)
     .flatMap(input => {
       const changes = listAlternativeValues(input, evaluation.values[input.id]).map(value => ({input, value}));
-      return evaluateChanges(system, evaluation, changes)
-        .filter(({category}) => category.categoryCode !== evaluation.category.categoryCode)
-        .sort(compareChanges)
-        .slice(0, 1);
+      return (
+        evaluateChanges(system, evaluation, changes)
+          // A neutral category means an incomplete or out-of-scope exam, not another reading of this one.
+          .filter(({category}) => category && category.riskLevel !== 'neutral')
+          .filter(({category}) => category.categoryCode !== evaluation.category.categoryCode)
+          .sort(compareChanges)
+          .slice(0, 1)
+      );
     })
     .sort(compareChanges)
     .slice(0, MAX_ANSWER_CHANGE_COUNT);

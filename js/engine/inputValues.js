@@ -34,3 +34,7 @@ export function filterInputs(inputs, isIncluded) {
 export function isAnswered(value) {
   return value !== undefined && value !== false;
 }
+
+export function countAnswers(inputRecords) {
+  return inputRecords.flatMap(inputs => Object.values(inputs)).filter(isAnswered).length;
+}

@@ -1,3 +1,4 @@
+import {getSystem} from '../../../dev/bundledContent';
 import {exampleSystem} from '../../../jest/exampleSystem';
 import {evaluateCategory} from '../evaluateCategory';
 import {findChanges} from '../findChanges';
@@ -33,4 +34,11 @@ test('returns another answer that changes the category', () => {
 
 test('omits changes that give no complete result', () => {
   expect(findExampleChanges({lesionType: 'cyst'})).toEqual([]);
+});
+
+test('does not pass over a threshold that needs another answer', () => {
+  const system = getSystem('crads');
+  const evaluation = evaluateCategory(system, {colonicFinding: 'polyp', sizeMm: 5, extracolonicFinding: 'unimportant'});
+
+  expect(findChanges(system, evaluation).filter(change => change.direction)).toEqual([]);
 });

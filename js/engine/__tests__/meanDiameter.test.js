@@ -20,3 +20,7 @@ test('replaces an entered size with the mean', () => {
 test.each([undefined, 999])('has no size with a short axis of %p', shortAxisMm => {
   expect(evaluateAxes({longAxisMm: 10, shortAxisMm, sizeMm: 3}).inputs).not.toHaveProperty('sizeMm');
 });
+
+test('rejects a short axis that exceeds the long axis', () => {
+  expect(evaluateAxes({longAxisMm: 6, shortAxisMm: 40}).errors).toMatchObject([{inputId: 'shortAxisMm'}]);
+});

@@ -3,11 +3,14 @@ export const strings = {
   reset: 'Reset',
   systems: 'Systems',
   answersCleared: systemName => `${systemName} answers cleared.`,
-  undo: 'Undo',
+  changesNotSaved: 'Changes to the worksheet were not saved.',
 
   addFinding: noun => `Add ${noun.toLowerCase()}`,
   removeFinding: findingName => `Remove ${findingName.toLowerCase()}`,
   findingRemoved: findingName => `${findingName} removed.`,
+  findingsRenumbered: 'Later numbers moved up by one.',
+  otherFindingsCleared: noun => `This also cleared answers of another ${noun.toLowerCase()}.`,
+  appliesToExam: 'Applies to the whole exam',
   findingLimit: (maxCount, noun) => `A card takes up to ${maxCount} ${noun.toLowerCase()}s.`,
 
   sectionTitles: {advanced: 'More options', report: 'Report details'},
@@ -30,6 +33,7 @@ export const strings = {
   indexFinding: (noun, findingNumber) => `index ${noun.toLowerCase()} ${findingNumber}`,
   nextStep: 'Next step',
   supersededNextStep: noun => `Follow the next step of the higher-ranked ${noun.toLowerCase()}.`,
+  pendingNextStep: noun => `Shown once every ${noun.toLowerCase()} is complete.`,
   showFullGuidance: 'Show full guidance',
   showResult: title => `${title}. Show result`,
   why: 'Why?',
@@ -40,6 +44,7 @@ export const strings = {
   save: 'Save',
 
   whyThisCategory: 'Why this category',
+  rankedFindings: 'The highest sets the overall category',
   whatWouldChangeIt: 'What would change it',
   atLeast: quantity => `${quantity} or more`,
   over: quantity => `over ${quantity}`,

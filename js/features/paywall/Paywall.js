@@ -77,7 +77,7 @@ export function Paywall({navigation, isInterruption, onPurchased}) {
         </AppText>
         {notice && <Banner {...notice} />}
         {showsFeaturesFirst && features}
-        <Caption>{strings.subscriptionRequired}</Caption>
+        {!hasAccess && <Caption>{strings.subscriptionRequired}</Caption>}
         <PlanList
           status={status}
           products={products}

@@ -17,6 +17,23 @@ function pickCategories(categories, answer, caseId) {
   return categories.slice(start, start + OPTION_COUNT);
 }
 
+/** Returns three paragraphs: the category, the reason and the next step. */
+function buildExplanation(system, evaluation, answer) {
+  const pointsText = formatPoints(system, evaluation);
+  const {reasons, adjustments} = explainResult(system, evaluation);
+  const pointTerms = reasons
+    .filter(({points}) => points > 0)
+    .map(({input, points}) => strings.pointTerm(points, lowerFirstLetter(input.label)));
+  return [
+    `${answer.name}${pointsText && ` (${pointsText})`}: ${lowerFirstLetter(answer.label)}.`,
+    joinSentences([
+      pointTerms.length > 0 && strings.practicePoints(joinWithAnd(pointTerms)),
+      ...(adjustments.length > 0 ? adjustments : [answer.summary]),
+    ]),
+    strings.practiceNextStep(lowerFirstLetter(evaluation.category.nextStep)),
+  ].join('\n\n');
+}
+
 function buildPracticeQuestion(system, practiceCase) {
   const evaluation = evaluateCategory(system, practiceCase.inputs);
   const {category, edition} = evaluation;
@@ -25,23 +42,13 @@ function buildPracticeQuestion(system, practiceCase) {
     belongsToEdition(other, edition) && other.isReportable && other.categoryCode !== NOT_APPLICABLE_CODE;
   const candidates = system.categories.filter(other => other === answer || isDistractor(other));
   const optionCategories = pickCategories(candidates, answer, practiceCase.id);
-  const pointsText = formatPoints(system, evaluation);
-  const {reasons, adjustments} = explainResult(system, evaluation);
-  const pointTerms = reasons
-    .filter(({points}) => points > 0)
-    .map(({input, points}) => `${points} for ${lowerFirstLetter(input.label)}`);
   return {
     ...practiceCase,
     stem: strings.practiceStem(edition.name),
     caseAnswers: listAnswers(evaluation),
     options: optionCategories.map(({name}) => name),
     correctIndex: optionCategories.indexOf(answer),
-    explanation: joinSentences([
-      pointTerms.length > 0 && pointsText && strings.practicePoints(joinWithAnd(pointTerms), pointsText),
-      ...adjustments,
-      `${answer.name} (${lowerFirstLetter(answer.label)}): ${lowerFirstLetter(answer.summary)}`,
-      strings.practiceNextStep(lowerFirstLetter(category.nextStep)),
-    ]),
+    explanation: buildExplanation(system, evaluation, answer),
   };
 }
 

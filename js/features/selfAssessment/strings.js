@@ -40,7 +40,8 @@ export const strings = {
   practiceStem: editionName => `Which ${editionName} category applies?`,
   practiceNote: 'No other feature is present.',
   practiceNextStep: nextStep => `Next step: ${nextStep}`,
-  practicePoints: (terms, pointsText) => `This case scores ${pointsText}: ${terms}.`,
+  practicePoints: terms => `Points: ${terms}.`,
+  pointTerm: (points, feature) => `${points} for ${feature}`,
   openInCard: 'Open in Category Card',
 
   results: 'Results',

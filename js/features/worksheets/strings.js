@@ -11,7 +11,7 @@ export const strings = {
   renameWorksheet: 'Rename worksheet',
   saveLabel: 'Save label',
   delete: 'Delete',
-  deleted: 'Worksheet deleted.',
+  deleted: label => (label ? `Deleted “${label}”.` : 'Worksheet deleted.'),
   deleteFailed: 'The worksheet could not be deleted.',
   restoreFailed: 'The worksheet could not be restored.',
   systemUnavailable: 'The content for this worksheet is unavailable. Update the app to open it.',

@@ -27,7 +27,7 @@ export function useWorksheetActions(navigation) {
       worksheets.removeRecord(worksheet.id).then(
         () =>
           setSnackbar({
-            message: strings.deleted,
+            message: strings.deleted(worksheet.label),
             actionLabel: sharedStrings.undo,
             onAction: () => restoreWorksheet(worksheet),
           }),

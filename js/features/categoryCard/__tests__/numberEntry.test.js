@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {SAMPLE_INPUTS} from '../../../../dev/sampleData';
-import {getControl, pressButton, typeText} from '../../../../jest/app';
+import {getControl, pressButton, pressControl, typeText} from '../../../../jest/app';
 import {enterInputs, getResultCard, launchCard} from '../../../../jest/categoryCard';
 
 describe('typing 999, key by key, over a valid size', () => {
@@ -103,6 +103,14 @@ describe('the mean diameter from two axes', () => {
 
   test('shows the mean', () => {
     expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('8.1');
+  });
+
+  test('does not return to the earlier mean when the axes are turned off with one invalid', async () => {
+    await typeText('Long axis', '19..5');
+
+    await pressControl('switch', 'From long and short axes');
+
+    expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('');
   });
 
   test('is read-only', () => {

@@ -81,6 +81,26 @@ describe('with a higher second prostate lesion', () => {
     expect(getResultCard().getByText(text)).toBeOnTheScreen();
   });
 
+  test('the Why sheet names the lesion that it explains', async () => {
+    await pressButton('Why?');
+
+    expect(screen.getByText('Lesion 1 (PI-RADS 4) · Why this category')).toBeOnTheScreen();
+  });
+
+  test('invalid text in the first leaves the overall category', async () => {
+    await enterInputs('pirads', {sizeMm: 999});
+
+    expect(getResultCard().getByText('PI-RADS 5')).toBeOnTheScreen();
+  });
+
+  test('an incomplete third lesion hides the next step', async () => {
+    await pressButton('Add lesion');
+
+    await pressControl('tab', /^Lesion 1/);
+
+    expect(getResultCard().queryByText(/biopsy/)).toBeNull();
+  });
+
   test('the impression ranks the lesions and keeps their numbers', async () => {
     await pressButton('Copy impression');
 
@@ -88,6 +108,16 @@ describe('with a higher second prostate lesion', () => {
       expect.stringMatching(/^Lesion 2: .+\n\nLesion 1: .+\n\nOverall /),
     );
   });
+});
+
+test('Undo restores the answers of other findings that an exam input cleared', async () => {
+  await launchCard('lirads');
+  await pressButton('Add observation');
+  await enterInputs('lirads', {examType: 'ceus'});
+
+  await pressButton('Undo');
+
+  expect(getControl('tab', 'Observation 1, LR-5')).toBeOnTheScreen();
 });
 
 test('a benign liver observation does not advise surveillance beside a cancer', async () => {

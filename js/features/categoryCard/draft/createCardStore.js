@@ -1,6 +1,8 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Keyboard} from 'react-native';
+import {strings as sharedStrings} from '../../../components/strings';
 import {formatExamImpression, formatFindingName} from '../../../engine/formatExamImpression';
+import {joinSentences} from '../../../engine/sentences';
 import {createObservableState} from '../../../storage/createObservableState';
 import {strings} from '../strings';
 import {deriveCardState} from './deriveCardState';
@@ -38,18 +40,28 @@ export function createCardStore(initialDraft, systemsById, setSnackbar) {
     });
   }
 
+  function offerUndo(message, previousDraft) {
+    setSnackbar({message, actionLabel: sharedStrings.undo, onAction: () => replaceDraft(previousDraft)});
+  }
+
   function replaceDraftWithUndo(draft, message) {
     const previousDraft = getNextDraft(transitions.endEdits);
     replaceDraft(draft);
     if (transitions.hasAnswers(previousDraft)) {
-      setSnackbar({message, actionLabel: strings.undo, onAction: () => replaceDraft(previousDraft)});
+      offerUndo(message, previousDraft);
     }
   }
 
   const actions = {
     setAnswer(inputId, value) {
       Keyboard.dismiss();
+      const previousDraft = getNextDraft(transitions.endEdits);
       applyUserEdit(transitions.setAnswer, inputId, value);
+      if (
+        transitions.countOtherFindingAnswers(getState().draft) < transitions.countOtherFindingAnswers(previousDraft)
+      ) {
+        offerUndo(strings.otherFindingsCleared(getState().system.findings.noun), previousDraft);
+      }
     },
     typeNumber: (inputId, text) => applyUserEdit(transitions.typeNumber, inputId, text),
     submitAnswer: inputId => applyTransition(transitions.submitAnswer, inputId),
@@ -71,8 +83,12 @@ export function createCardStore(initialDraft, systemsById, setSnackbar) {
       }
     },
     removeFinding() {
-      const findingName = formatFindingName(getState().system, getState().finding.number);
-      replaceDraftWithUndo(getNextDraft(transitions.removeFinding), strings.findingRemoved(findingName));
+      const {system, finding, draftResult} = getState();
+      const message = joinSentences([
+        strings.findingRemoved(formatFindingName(system, finding.number)),
+        finding.number < draftResult.findings.length && strings.findingsRenumbered,
+      ]);
+      replaceDraftWithUndo(getNextDraft(transitions.removeFinding), message);
     },
     startCase(systemId = getState().system.id) {
       replaceDraftWithUndo(transitions.createDraft(systemId), strings.answersCleared(getState().system.name));

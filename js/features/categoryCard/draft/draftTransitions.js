@@ -1,7 +1,7 @@
 import {evaluateCategory} from '../../../engine/evaluateCategory';
 import {clearHiddenValues} from '../../../engine/evaluateExam';
 import {createEmptyExam, createExam, getFindingInputs, setExamValue} from '../../../engine/exam';
-import {filterInputs, isAnswered} from '../../../engine/inputValues';
+import {countAnswers, filterInputs} from '../../../engine/inputValues';
 import {parseNumber} from '../../../engine/parseNumber';
 
 /**
@@ -15,7 +15,11 @@ export function createDraft(systemId, exam = createEmptyExam(1)) {
 
 export function hasAnswers({exam, edits}) {
   const records = [exam, edits].flatMap(({examInputs, findingInputs}) => [examInputs, ...findingInputs]);
-  return records.some(record => Object.values(record).some(isAnswered));
+  return countAnswers(records) > 0;
+}
+
+export function countOtherFindingAnswers({exam, activeIndex}) {
+  return countAnswers(exam.findingInputs.filter((inputs, index) => index !== activeIndex));
 }
 
 function changeDraft(draft, changes) {
@@ -45,11 +49,19 @@ export function submitAnswer(system, draft, inputId) {
   return {...endEdits(system, draft), scrollTarget: {answeredInputId: inputId}};
 }
 
+/** Drops the text typed into `parentInputId`, and its value when that comes from a child input with invalid text. */
+function resetParentField(system, draft, parentInputId) {
+  const edits = getFindingInputs(draft.edits, draft.activeIndex);
+  const hasInvalidChild = system.inputs.some(input => input.parentInputId === parentInputId && edits[input.id]?.error);
+  const value = hasInvalidChild ? undefined : getFindingInputs(draft.exam, draft.activeIndex)[parentInputId];
+  return setField(system, draft, parentInputId, value);
+}
+
 export function setAnswer(system, draft, inputId, value) {
   const {parentInputId} = system.inputsById.get(inputId);
-  // A child input replaces whatever was typed into its parent.
-  const edits = parentInputId ? setExamValue(system, draft.edits, draft.activeIndex, parentInputId) : draft.edits;
-  return submitAnswer(system, setField(system, {...draft, edits}, inputId, value), inputId);
+  const settledDraft = endEdits(system, draft);
+  const baseDraft = parentInputId ? resetParentField(system, settledDraft, parentInputId) : settledDraft;
+  return submitAnswer(system, setField(system, baseDraft, inputId, value), inputId);
 }
 
 function getFallbackValue(edit, currentValue, text) {

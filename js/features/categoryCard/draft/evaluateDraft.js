@@ -38,7 +38,12 @@ export function evaluateDraft(system, draft) {
   const findings = examResult.findings.map((finding, index) =>
     applyEdits(finding, getFindingInputs(draft.edits, index)),
   );
-  const blockingFinding = findBlockingFinding(findings);
-  const hasInvalidField = findings.some(finding => finding.status === 'invalid' || finding.unconfirmedInput);
-  return blockingFinding ? {findings, blockingFinding, hasInvalidField} : {...examResult, findings, hasInvalidField};
+  const hasUnconfirmedSize = findings.some(finding => finding.unconfirmedInput);
+  return {
+    ...examResult,
+    findings,
+    overall: hasUnconfirmedSize ? undefined : examResult.overall,
+    blockingFinding: findBlockingFinding(findings),
+    hasInvalidField: hasUnconfirmedSize || findings.some(finding => finding.status === 'invalid'),
+  };
 }

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useEntitlement} from '../../../billing/EntitlementProvider';
 import {useSetSnackbar} from '../../../components/SnackbarProvider';
+import {strings as sharedStrings} from '../../../components/strings';
 import {ROUTES} from '../../../navigation/routes';
 import {strings} from '../strings';
 import {endEdits, hasAnswers} from './draftTransitions';
@@ -33,8 +34,9 @@ export function useDraftRecovery(navigation, store) {
       if (!hasAccess) {
         interruptedDrafts.set(system.id, {...draft, notice: {message: strings.interruptedDraft}});
       } else if (!draft.isCopied) {
+        const message = draft.worksheet ? strings.changesNotSaved : strings.answersCleared(system.name);
         const reopenCard = () => navigation.navigate(ROUTES.categoryCard, {systemId: system.id, draft});
-        setSnackbar({message: strings.answersCleared(system.name), actionLabel: strings.undo, onAction: reopenCard});
+        setSnackbar({message, actionLabel: sharedStrings.undo, onAction: reopenCard});
       }
     }
     return navigation.addListener('beforeRemove', handleBeforeRemove);

@@ -1,13 +1,9 @@
 import {clearHiddenValues, evaluateExam} from '../../../engine/evaluateExam';
 import {createExam, dropUnknownInputs, getFindingInputs} from '../../../engine/exam';
-import {isAnswered} from '../../../engine/inputValues';
+import {countAnswers} from '../../../engine/inputValues';
 import {joinSentences} from '../../../engine/sentences';
 import {strings} from '../strings';
 import {createDraft} from './draftTransitions';
-
-function countAnswers(inputRecords) {
-  return inputRecords.flatMap(inputs => Object.values(inputs)).filter(isAnswered).length;
-}
 
 /** Returns the fields of a worksheet that follow from `exam`. Its category is that of the highest-ranked finding. */
 export function buildWorksheetFields(system, exam) {

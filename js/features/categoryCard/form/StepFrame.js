@@ -5,6 +5,7 @@ import {ErrorText} from '../../../components/ErrorText';
 import {MIN_TOUCH_SIZE, SPACING} from '../../../theme/metrics';
 import {strings} from '../strings';
 import {InfoButton} from './InfoButton';
+import {useInputDescription} from './useInputDescription';
 
 /** `action` is an element beside the info icon. */
 const StepHeader = memo(function TitleRow({title, description, isOptional, inputs, action}) {
@@ -42,7 +43,7 @@ export function FieldStepFrame({field: {input, isRequired, error}, ...frameProps
   return (
     <StepFrame
       title={input.label}
-      description={input.description}
+      description={useInputDescription(input)}
       isOptional={!isRequired && input.section === 'main'}
       inputs={inputs}
       error={error}

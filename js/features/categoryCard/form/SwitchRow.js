@@ -7,6 +7,7 @@ import {createStylesHook} from '../../../theme/ThemeProvider';
 import {useCardActions} from '../draft/CardProvider';
 import {useForm} from './FormContext';
 import {hasHelp, InfoButton} from './InfoButton';
+import {useInputDescription} from './useInputDescription';
 
 const TRACK_WIDTH = 46;
 
@@ -15,6 +16,7 @@ export const SwitchRow = memo(function Row({input, value = false, isSecondary}) 
   const styles = useStyles();
   const cardActions = useCardActions();
   const {isNarrow} = useForm();
+  const description = useInputDescription(input);
   const showsInfo = !isSecondary && hasHelp(input);
   return (
     <View style={isSecondary && styles.secondaryContainer}>
@@ -22,12 +24,12 @@ export const SwitchRow = memo(function Row({input, value = false, isSecondary}) 
         role="switch"
         aria-label={input.label}
         aria-checked={value}
-        accessibilityHint={input.description}
+        accessibilityHint={description}
         onPress={() => cardActions.setAnswer(input.id, !value)}
         style={[styles.row, isSecondary && styles.secondaryRow, isNarrow && styles.stackedRow]}>
         <View style={isNarrow ? styles.stackedTexts : [styles.texts, showsInfo && styles.textsBesideInfo]}>
           {isSecondary ? <Caption>{input.label}</Caption> : <AppText>{input.label}</AppText>}
-          {input.description && <Caption>{input.description}</Caption>}
+          {description && <Caption>{description}</Caption>}
         </View>
         <View style={[styles.track, value && styles.trackOn]}>
           <View style={[styles.thumb, value && styles.thumbOn]} />

@@ -6,6 +6,7 @@ import {SPACING} from '../../../theme/metrics';
 import {useForm} from './FormContext';
 import {TileCaption, TileControl, usePointsText} from './TileControl';
 import {isFullWidthOption} from './tileLayout';
+import {useInputDescription} from './useInputDescription';
 
 const THUMBNAIL_WIDTH = 58;
 
@@ -36,7 +37,7 @@ export function TextTile({isStretched, ...controlProps}) {
         <AppText weight="medium" color={isSelected ? 'onPrimaryContainer' : 'onSurface'}>
           {option.label}
         </AppText>
-        <TileCaption text={option.description} isSelected={isSelected} />
+        <TileCaption text={useInputDescription(option)} isSelected={isSelected} />
         {stacksPoints && points}
       </View>
       {!stacksPoints && points}

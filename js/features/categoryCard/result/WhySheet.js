@@ -11,12 +11,12 @@ import {SectionTitle} from '../../../components/SectionTitle';
 import {SourceCard} from '../../../components/SourceCard';
 import {explainResult} from '../../../engine/explainResult';
 import {findChanges} from '../../../engine/findChanges';
+import {formatFindingName} from '../../../engine/formatExamImpression';
 import {SPACING} from '../../../theme/metrics';
 import {useLayout} from '../../../theme/useLayout';
 import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {describeChange} from './describeChange';
-import {summarizeFinding} from './describeResult';
 import {ImpressionPreview} from './ImpressionPreview';
 import {NextStep} from './NextStep';
 import {ResultActions, useResultActions} from './ResultActions';
@@ -33,11 +33,8 @@ function RowSection({title, rows}) {
   );
 }
 
-function renderChangeRow(change, currentCategory) {
-  const {title, detail} = describeChange(change, currentCategory);
-  const badge = (
-    <RiskBadge text={change.category.badgeText} riskLevel={change.category.riskLevel} style={styles.badge} />
-  );
+function renderBadgeRow({title, detail}, category) {
+  const badge = <RiskBadge text={category.badgeText} riskLevel={category.riskLevel} style={styles.badge} />;
   return <ListRow key={title} accessible title={title} subtitle={detail} trailing={badge} />;
 }
 
@@ -45,10 +42,14 @@ const renderReasonRow = reason => <AnswerRow key={reason.input.id} {...reason} /
 const renderTextRow = text => <ListRow key={text} title={text} />;
 
 export function WhySheet() {
-  const {system, draftResult, finding} = useCardState();
+  const {system, draftResult, finding, result} = useCardState();
   const {openDictation, closeOverlay} = useCardActions();
   const {isNarrow, isShort} = useLayout();
-  const summary = summarizeFinding(system, draftResult, finding);
+  const {summary} = result;
+  // Under an exam category, the reasons and changes are still those of the active finding.
+  const titlePrefix = draftResult.overall
+    ? `${formatFindingName(system, finding.number)} (${finding.category.displayName}) · `
+    : '';
   const {reasons, adjustments, notes} = useMemo(() => explainResult(system, finding), [system, finding]);
   const changes = useMemo(() => findChanges(system, finding), [system, finding]);
   const hasSmallHeader = isNarrow || isShort;
@@ -66,13 +67,21 @@ export function WhySheet() {
         {hasSmallHeader && <AppText color="onSurfaceVariant">{`${summary.label}. ${summary.riskText}.`}</AppText>}
         <NextStep text={summary.nextStep} />
       </Card>
+      {draftResult.overall && (
+        <RowSection
+          title={strings.rankedFindings}
+          rows={draftResult.rankedFindings.map(rankedFinding =>
+            renderBadgeRow({title: formatFindingName(system, rankedFinding.number)}, rankedFinding.category),
+          )}
+        />
+      )}
       <RowSection
-        title={strings.whyThisCategory}
+        title={titlePrefix + strings.whyThisCategory}
         rows={[...reasons.map(renderReasonRow), ...adjustments.map(renderTextRow)]}
       />
       <RowSection
-        title={strings.whatWouldChangeIt}
-        rows={changes.map(change => renderChangeRow(change, finding.category))}
+        title={titlePrefix + strings.whatWouldChangeIt}
+        rows={changes.map(change => renderBadgeRow(describeChange(change, finding.category), change.category))}
       />
       <ImpressionPreview system={system} draftResult={draftResult} onPress={openDictation} />
       <RowSection title={strings.notes} rows={notes.map(renderTextRow)} />

@@ -4,65 +4,70 @@ import {strings} from '../strings';
 
 const joinParts = parts => parts.filter(Boolean).join(' · ');
 
-/** Returns the texts of a finding that has a category. */
-export function summarizeFinding(system, {findings, overall}, finding) {
-  const {category} = finding;
-  const ownNextStep = isNextStepSuperseded(system, finding, findings)
+function getFindingNextStep(system, finding, findings) {
+  if (findings.length > 1 && system.findings.overall) {
+    return strings.pendingNextStep(system.findings.noun);
+  }
+  return isNextStepSuperseded(system, finding, findings)
     ? strings.supersededNextStep(system.findings.noun)
-    : category.nextStep;
+    : finding.category.nextStep;
+}
+
+function summarizeFinding(system, finding, findings) {
   return {
-    ...category,
+    ...finding.category,
     context: findings.length > 1 ? formatFindingName(system, finding.number) : undefined,
-    title: joinParts([category.displayName, formatPoints(system, finding)]),
-    nextStep: overall?.category.nextStep ?? ownNextStep,
+    title: joinParts([finding.category.displayName, formatPoints(system, finding)]),
+    nextStep: getFindingNextStep(system, finding, findings),
     isDimmed: finding.status === 'invalid',
   };
 }
 
-function summarizeOverall(system, {category, indexFindingNumber}) {
+function summarizeOverall(system, {overall: {category, indexFindingNumber}, blockingFinding}) {
   const indexText = indexFindingNumber && strings.indexFinding(system.findings.noun, indexFindingNumber);
-  return {...category, context: joinParts([strings.overall, indexText]), title: category.displayName};
+  return {
+    ...category,
+    context: joinParts([strings.overall, indexText]),
+    title: category.displayName,
+    isDimmed: Boolean(blockingFinding),
+  };
 }
 
 /** Returns what the user must do about a blocking `finding`, and where. */
 function describePrompt(system, finding, findingCount) {
-  const findingName = findingCount > 1 ? formatFindingName(system, finding.number) : undefined;
-  const findingIndex = finding.number - 1;
-  if (
-    finding.missingInput &&
-    (finding.status === 'incomplete' || finding.errors[0].inputId === finding.missingInput.id)
-  ) {
+  const {number, missingInput, errors, category, visibleInputs} = finding;
+  const findingName = findingCount > 1 ? formatFindingName(system, number) : undefined;
+  const findingIndex = number - 1;
+  const [error] = errors;
+  // With one finding, invalid text in the next missing input leaves the card incomplete.
+  if (error && (findingName || error.inputId !== missingInput?.id)) {
+    const title = joinParts([findingName, strings.checkInput(system.inputsById.get(error.inputId).label)]);
+    return {title, detail: error.message, findingIndex, inputId: error.inputId, isError: true};
+  }
+  if (missingInput) {
     const title = findingName ? strings.findingIncomplete(findingName) : strings.incomplete;
-    return {
-      title,
-      detail: strings.nextInput(finding.missingInput.label),
-      findingIndex,
-      inputId: finding.missingInput.id,
-    };
+    return {title, detail: strings.nextInput(missingInput.label), findingIndex, inputId: missingInput.id};
   }
-  if (finding.status === 'invalid') {
-    const [{inputId, message}] = finding.errors;
-    const title = joinParts([findingName, strings.checkInput(system.inputsById.get(inputId).label)]);
-    return {title, detail: message, findingIndex, inputId, isError: true};
-  }
-  const title = joinParts([findingName, finding.category?.label ?? strings.unmatched]);
-  return {title, findingIndex, inputId: finding.visibleInputs[0].id, isError: true};
+  return {
+    title: joinParts([findingName, category?.label ?? strings.unmatched]),
+    findingIndex,
+    inputId: visibleInputs[0].id,
+    isError: true,
+  };
 }
 
 /**
- * Returns `{summary, prompt}` for the result card. `summary` is the exam category, or else that of the
- * active finding. `prompt` names what blocks the report. At least one of the two is present.
+ * Returns `{summary, prompt}` for the result card. `summary` is the exam category, or else that of the active finding.
+ * `prompt` names what blocks the report. At least one of the two is present.
  */
 export function describeResult(system, draftResult, activeFinding) {
   const {findings, blockingFinding, overall} = draftResult;
-  if (overall) {
-    return {summary: summarizeOverall(system, overall)};
-  }
-  const summary = activeFinding.category && summarizeFinding(system, draftResult, activeFinding);
-  if (activeFinding.status !== 'complete') {
-    return {summary, prompt: describePrompt(system, activeFinding, findings.length)};
-  }
-  const isBlockedByOther = blockingFinding && blockingFinding !== activeFinding;
-  const prompt = isBlockedByOther ? describePrompt(system, blockingFinding, findings.length) : undefined;
-  return {summary, prompt};
+  const otherBlockingFinding = blockingFinding === activeFinding ? undefined : blockingFinding;
+  const promptFinding = activeFinding.status === 'complete' ? otherBlockingFinding : activeFinding;
+  return {
+    summary: overall
+      ? summarizeOverall(system, draftResult)
+      : activeFinding.category && summarizeFinding(system, activeFinding, findings),
+    prompt: promptFinding && describePrompt(system, promptFinding, findings.length),
+  };
 }
