@@ -59,6 +59,9 @@ export const cardScenarios = {
     await tapButton(page, 'Add lesion');
     await enterInputs(page, 'pirads', {zone: 'peripheral', dwiFinding: 'score2'});
     await capture('overall');
+    await tapButton(page, /^Why\?|Show result$/);
+    await capture('why');
+    await tapButton(page, 'Close');
     await enterInputs(page, 'pirads', {hasInvasiveBehavior: true});
     await capture('contradiction');
   },

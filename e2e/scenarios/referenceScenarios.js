@@ -1,6 +1,6 @@
 import {getSystem} from '../../dev/bundledContent';
 import {buildWorksheet} from '../../dev/sampleData';
-import {getControl, tapButton, tapControl} from '../support/app';
+import {dragLocator, getControl, tapButton, tapControl} from '../support/app';
 import {openSystem} from '../support/categoryCard';
 
 const PAST_TIMESTAMP = '2026-12-18T10:00:00.000Z';
@@ -71,6 +71,8 @@ export const referenceScenarios = {
     await getControl(page, 'textbox', 'Label (optional)').fill('Too long '.repeat(8));
     await capture('rename');
     await tapButton(page, 'Cancel');
+    await dragLocator(getControl(page, 'button', /^3 Baseline/), -120, 0);
+    await capture('swipe');
     await tapButton(page, /^TR3 Teaching file/);
     await capture('guideline-updated');
   },

@@ -41,6 +41,6 @@ export function WelcomeScreen({navigation}) {
 }
 
 const styles = StyleSheet.create({
-  body: {paddingHorizontal: SPACING.xl, paddingTop: 48},
+  body: {paddingHorizontal: SPACING.xl, paddingTop: 40},
   title: {marginTop: SPACING.md, marginBottom: -SPACING.xs},
 });

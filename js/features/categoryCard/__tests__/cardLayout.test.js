@@ -16,11 +16,14 @@ function buildResult(nextStep) {
 }
 
 test.each([PHONE, SMALL_PHONE])('shows a short next step in full at height $height', layout => {
-  expect(planCardLayout(buildResult('Low-dose CT in 6 months.'), layout, 1)).toEqual({});
+  expect(planCardLayout(buildResult('Low-dose CT in 6 months.'), layout, 1)).toEqual({isCompact: false});
 });
 
 test('clamps a long next step to three lines', () => {
-  expect(planCardLayout(buildResult('Low-dose CT in 6 months. '.repeat(10)), PHONE, 1)).toEqual({clampedLineCount: 3});
+  expect(planCardLayout(buildResult('Low-dose CT in 6 months. '.repeat(10)), PHONE, 1)).toEqual({
+    isCompact: false,
+    clampedLineCount: 3,
+  });
 });
 
 test('shrinks to one row with large text on a small screen', () => {

@@ -12,7 +12,7 @@ const MIN_GRID_TILE_WIDTH = 68;
 const SHORT_TILE_PADDING = 2 * (SPACING.md + 1);
 
 function getGridColumnCount(options, width, scale) {
-  const words = options.flatMap(option => option.label.split(/[ -]/));
+  const words = options.flatMap(option => option.label.match(/[^ -]+-?/g));
   const wordWidths = words.map(word => estimateTextWidth(word, 'caption', scale) + 2 * GRID_TILE_PADDING);
   const fittingCount = Math.floor((width + GRID_GAP) / (Math.max(MIN_GRID_TILE_WIDTH, ...wordWidths) + GRID_GAP));
   const rowCount = Math.ceil(options.length / Math.max(1, Math.min(fittingCount, MAX_GRID_COLUMN_COUNT)));

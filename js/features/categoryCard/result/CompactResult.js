@@ -8,8 +8,8 @@ import {strings} from '../strings';
 import {ResultActions, useResultActions} from './ResultActions';
 import {ResultSummary} from './ResultSummary';
 
-/** The one-row result card: badge, code and Copy. A prompt takes the place of the context line. */
-export function CompactResult({summary, prompt, onExpand}) {
+/** The one-row result card: badge, code and Copy, then `children`. A prompt replaces the context line. */
+export function CompactResult({summary, prompt, onExpand, children}) {
   const {scrollToBlockingInput} = useCardActions();
   const actions = useResultActions();
   return (
@@ -37,7 +37,7 @@ export function CompactResult({summary, prompt, onExpand}) {
           />
         )}
       </View>
-      {actions.isCopied && <ResultActions {...actions} showsSave />}
+      {actions.isCopied ? <ResultActions {...actions} showsSave /> : children}
     </>
   );
 }

@@ -25,7 +25,11 @@ function CardContent() {
     <>
       {!summary && <PromptRow prompt={prompt} isCompact={isCompact} />}
       {summary && isCompact && (
-        <CompactResult {...result} onExpand={plan.isCompact ? openWhySheet : Keyboard.dismiss} />
+        <CompactResult {...result} onExpand={isKeyboardOpen ? Keyboard.dismiss : openWhySheet}>
+          {!isKeyboardOpen && !summary.isDimmed && (
+            <NextStep text={summary.nextStep} clampedLineCount={plan.clampedLineCount} onShowAll={openWhySheet} />
+          )}
+        </CompactResult>
       )}
       <FullResult summary={isCompact ? undefined : summary} prompt={prompt} clampedLineCount={plan.clampedLineCount} />
     </>

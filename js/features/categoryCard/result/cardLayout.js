@@ -1,6 +1,6 @@
 import {LARGE_BADGE_SIZE} from '../../../components/RiskBadge';
 import {BUTTON_HEIGHT, MIN_TOUCH_SIZE, SPACING} from '../../../theme/metrics';
-import {estimateTextWidth, getLineHeight} from '../../../theme/typography';
+import {estimateTextWidth, getLineHeight, MAX_COMPACT_TEXT_SCALE} from '../../../theme/typography';
 import {strings} from '../strings';
 
 export const CARD_GAP = 10;
@@ -10,38 +10,53 @@ const MAX_SCREEN_HEIGHT_RATIO = 1 / 3;
 const MAX_NEXT_STEP_LINE_COUNT = 3;
 // The fraction of a line that wrapped text fills.
 const LINE_FILL_RATIO = 0.95;
+// The width of the chevron and the Copy button, with their gaps.
+const COMPACT_CONTROLS_WIDTH = 80;
 
 function estimateLineCount(text, variant, width, scale) {
   return Math.ceil(estimateTextWidth(text, variant, scale) / Math.max(width * LINE_FILL_RATIO, 1));
 }
 
-function estimateSummaryHeight({badgeText, context = '', title, label, riskText}, width, scale) {
+/** `width` is shared by the badge and the texts. */
+function estimateSummaryHeight({badgeText, context = '', title, label = '', riskText = ''}, width, scale) {
   const badgeWidth = Math.max(LARGE_BADGE_SIZE, estimateTextWidth(badgeText, 'title', scale) + 2 * SPACING.sm);
-  const textWidth = width - badgeWidth - MIN_TOUCH_SIZE * scale - 2 * SPACING.md;
+  const textWidth = width - badgeWidth - 2 * SPACING.md;
   const estimateHeight = (text, variant) =>
     estimateLineCount(text, variant, textWidth, scale) * getLineHeight(variant, scale);
   const captionsHeight = [context, label, riskText].reduce((total, text) => total + estimateHeight(text, 'caption'), 0);
   return Math.max(LARGE_BADGE_SIZE, estimateHeight(title, 'heading') + captionsHeight);
 }
 
-/**
- * Fits the card of a `describeResult` summary into a third of the screen. Returns `{isCompact: true}` when it must
- * shrink to one row, `{clampedLineCount}` when only part of the next step fits, and otherwise `{}`.
- */
-export function planCardLayout({summary, prompt}, {contentWidth, height, bottomPadding}, scale) {
+function estimateFullHeight({summary, prompt}, width, scale) {
   const promptHeight = prompt ? MIN_TOUCH_SIZE + CARD_GAP : 0;
-  const fixedHeight = CARD_TOP_PADDING + 2 * CARD_GAP + promptHeight + BUTTON_HEIGHT + bottomPadding;
-  const freeHeight =
-    height * MAX_SCREEN_HEIGHT_RATIO - fixedHeight - estimateSummaryHeight(summary, contentWidth, scale);
-  const freeLineCount = Math.floor(freeHeight / getLineHeight('body', scale));
-  const lineCount = summary.isDimmed
-    ? 0
-    : estimateLineCount(`${strings.nextStep}  ${summary.nextStep}`, 'body', contentWidth, scale);
-  if (lineCount <= Math.min(freeLineCount, MAX_NEXT_STEP_LINE_COUNT)) {
-    return {};
+  return (
+    estimateSummaryHeight(summary, width - MIN_TOUCH_SIZE * scale, scale) + promptHeight + CARD_GAP + BUTTON_HEIGHT
+  );
+}
+
+function estimateCompactHeight({summary: {badgeText, context, title}, prompt}, width, scale) {
+  const summary = {badgeText, title, context: prompt?.title ?? context};
+  return estimateSummaryHeight(summary, width - COMPACT_CONTROLS_WIDTH, Math.min(scale, MAX_COMPACT_TEXT_SCALE));
+}
+
+/**
+ * Fits the card of a `describeResult` result into a third of the screen. `isCompact` puts its summary and Copy on one
+ * row. `clampedLineCount` is the number of next-step lines to show, or undefined when all of them fit.
+ */
+export function planCardLayout(result, {contentWidth, height, bottomPadding}, scale) {
+  const {isDimmed, nextStep} = result.summary;
+  const lineCount = isDimmed ? 0 : estimateLineCount(`${strings.nextStep}  ${nextStep}`, 'body', contentWidth, scale);
+
+  function clampNextStep(usedHeight) {
+    const freeHeight = height * MAX_SCREEN_HEIGHT_RATIO - CARD_TOP_PADDING - usedHeight - CARD_GAP - bottomPadding;
+    const freeLineCount = Math.floor(freeHeight / getLineHeight('body', scale));
+    const isFitting = lineCount <= Math.min(freeLineCount, MAX_NEXT_STEP_LINE_COUNT);
+    // "Show full guidance" takes one line.
+    return isFitting ? undefined : Math.max(0, Math.min(freeLineCount - 1, MAX_NEXT_STEP_LINE_COUNT));
   }
-  // "Show full guidance" takes one line.
-  return freeLineCount < 1
-    ? {isCompact: true}
-    : {clampedLineCount: Math.min(freeLineCount - 1, MAX_NEXT_STEP_LINE_COUNT)};
+
+  const clampedLineCount = clampNextStep(estimateFullHeight(result, contentWidth, scale));
+  return clampedLineCount === 0
+    ? {isCompact: true, clampedLineCount: clampNextStep(estimateCompactHeight(result, contentWidth, scale))}
+    : {isCompact: false, clampedLineCount};
 }
