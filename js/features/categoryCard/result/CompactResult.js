@@ -19,11 +19,7 @@ export function CompactResult({summary, prompt, onExpand, children}) {
           aria-label={prompt ? `${summary.title}. ${prompt.title}` : strings.showResult(summary.title)}
           onPress={summary.isDimmed ? scrollToBlockingInput : onExpand}
           style={styles.summary}>
-          <ResultSummary
-            {...summary}
-            context={prompt?.title ?? summary.context}
-
-            isCompact>
+          <ResultSummary {...summary} context={prompt?.title ?? summary.context} isCompact>
             <Icon name="chevron-up" color="primary" />
           </ResultSummary>
         </Touchable>

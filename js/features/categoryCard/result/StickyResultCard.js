@@ -10,6 +10,7 @@ import {strings} from '../strings';
 import {CARD_GAP, CARD_TOP_PADDING, planCardLayout} from './cardLayout';
 import {CompactResult} from './CompactResult';
 import {FullResult} from './FullResult';
+import {NextStep} from './NextStep';
 import {PromptRow} from './PromptRow';
 
 function CardContent() {
