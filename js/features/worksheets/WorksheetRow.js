@@ -14,7 +14,7 @@ import {strings} from './strings';
 import {SwipeActions} from './SwipeActions';
 import {describeWorksheet} from './worksheetRows';
 
-function RowContent({worksheet, hasDivider, onPressIn, onOpen, onOpenMenu}) {
+function RowContent({worksheet, hasDivider, onOpen, onOpenMenu}) {
   const styles = useStyles();
   const {isNarrow} = useLayout();
   const {title, subtitle, badgeText} = describeWorksheet(worksheet, useContent().systemsById.get(worksheet.systemId));
@@ -22,7 +22,7 @@ function RowContent({worksheet, hasDivider, onPressIn, onOpen, onOpenMenu}) {
     <View style={styles.surface}>
       {hasDivider && <Divider />}
       <View style={styles.row}>
-        <Touchable onPressIn={onPressIn} onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
+        <Touchable onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
           <RiskBadge text={badgeText} riskLevel={worksheet.riskLevel} style={styles.badge} />
           <View style={styles.texts}>
             <AppText weight="semibold">{title}</AppText>
@@ -45,14 +45,13 @@ function RowContent({worksheet, hasDivider, onPressIn, onOpen, onOpenMenu}) {
 export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwipeable, actions}) {
   const styles = useStyles();
   // A drag with a mouse ends in a click on the row, which must not open it.
-  const hasDraggedRef = useRef(false);
+  const isSwipedRef = useRef(false);
   const containerStyle = [styles.container, isFirst && styles.first, isLast && styles.last];
   const content = (
     <RowContent
       worksheet={worksheet}
       hasDivider={!isFirst}
-      onPressIn={() => (hasDraggedRef.current = false)}
-      onOpen={() => !hasDraggedRef.current && actions.openWorksheet(worksheet)}
+      onOpen={() => !isSwipedRef.current && actions.openWorksheet(worksheet)}
       onOpenMenu={() => actions.openMenu(worksheet)}
     />
   );
@@ -72,8 +71,8 @@ export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwi
     <ReanimatedSwipeable
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
-      onSwipeableCloseStartDrag={() => (hasDraggedRef.current = true)}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableWillClose={() => (isSwipedRef.current = false)}
       containerStyle={containerStyle}>
       {content}
     </ReanimatedSwipeable>
