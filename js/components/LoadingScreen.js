@@ -2,10 +2,10 @@ import {Header} from './Header';
 import {Screen} from './Screen';
 import {Spinner} from './Spinner';
 
-export function LoadingScreen({onBack}) {
+export function LoadingScreen({label, onBack}) {
   return (
     <Screen header={<Header onBack={onBack} />}>
-      <Spinner />
+      <Spinner label={label} />
     </Screen>
   );
 }

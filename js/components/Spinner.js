@@ -1,6 +1,7 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {SPACING} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
+import {Caption} from './AppText';
 import {strings} from './strings';
 
 export function Spinner({label = strings.loading}) {
@@ -8,10 +9,12 @@ export function Spinner({label = strings.loading}) {
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.spinner}>
       <ActivityIndicator aria-hidden size="large" color={palette.primary} />
+      <Caption style={styles.label}>{label}</Caption>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spinner: {flexGrow: 1, justifyContent: 'center', padding: SPACING.xl},
+  spinner: {flexGrow: 1, justifyContent: 'center', gap: SPACING.md, padding: SPACING.xl},
+  label: {textAlign: 'center'},
 });

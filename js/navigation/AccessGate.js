@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useEntitlement} from '../billing/EntitlementProvider';
 import {LoadingScreen} from '../components/LoadingScreen';
 import {Paywall} from '../features/paywall/Paywall';
+import {strings as paywallStrings} from '../features/paywall/strings';
 
 /**
  * Shows the Paywall in place of `children` while the user has no access, so a purchase continues to the screen that
@@ -17,7 +18,9 @@ export function AccessGate({navigation, children}) {
   return (
     <>
       {hasHadAccess && <View style={hasAccess ? styles.visible : styles.hidden}>{children}</View>}
-      {!hasAccess && readStatus === 'pending' && <LoadingScreen onBack={navigation.goBack} />}
+      {!hasAccess && readStatus === 'pending' && (
+        <LoadingScreen label={paywallStrings.checkingSubscription} onBack={navigation.goBack} />
+      )}
       {!hasAccess && readStatus !== 'pending' && <Paywall navigation={navigation} isInterruption={hasHadAccess} />}
     </>
   );

@@ -18,6 +18,7 @@ export const strings = {
   price: (localizedPrice, period) => `${localizedPrice} / ${period}`,
   freeTrial: trialLengthText => `${trialLengthText} free`,
   currentPlan: 'Current plan',
+  checkingSubscription: 'Checking your subscription',
   loadingPrices: 'Loading prices',
   productErrors: {
     timedOut: {message: 'The store is taking too long to answer.', detail: 'Check your connection and try again.'},

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useBillingActions, useEntitlement} from '../../billing/EntitlementProvider';
 import {PRODUCT_IDS} from '../../billing/productIds';
+import {useSetSnackbar} from '../../components/SnackbarProvider';
 import {useAsyncAction} from '../../components/useAsyncAction';
 import {strings} from './strings';
 
@@ -21,10 +22,12 @@ export function usePurchase(productId, onPurchased) {
   const {entitlement} = useEntitlement();
   const {purchasePlan} = useBillingActions();
   const {runAction, isRunning} = useAsyncAction();
+  const setSnackbar = useSetSnackbar();
   const [warning, setWarning] = useState();
   const [purchaseError, setPurchaseError] = useState();
 
   function startPurchase() {
+    setSnackbar(null);
     setWarning(undefined);
     setPurchaseError(undefined);
     runAction(() =>

@@ -132,7 +132,7 @@ describe('when the store is slow', () => {
   test('a user without a cache sees a spinner, not the Paywall', async () => {
     await launchCard('tirads', {}, {billing: createSlowBilling()});
 
-    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Checking your subscription')).toBeOnTheScreen();
   });
 
   test('an answer that arrives after the timeout still opens the card', async () => {

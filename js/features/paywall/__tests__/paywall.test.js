@@ -147,6 +147,16 @@ describe('a purchase', () => {
 });
 
 describe('Restore', () => {
+  test('hides its message when a purchase starts', async () => {
+    const billing = await openPaywall('expired');
+    await pressButton('Restore');
+    billing.configure({failure: 'refused'});
+
+    await pressButton('Subscribe');
+
+    expect(screen.queryByText(/No active subscription was found/)).toBeNull();
+  });
+
   test.each([
     [null, /No active subscription was found/],
     ['unavailable', /could not be reached/],
