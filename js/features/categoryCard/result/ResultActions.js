@@ -25,7 +25,9 @@ export function useResultActions() {
 /** Copy, then "New case" once copied, and Save when `showsSave`. */
 export function ResultActions({canCopy, canSave, isCopied, copyImpression, startCase, openSaveDialog, showsSave}) {
   const {contentWidth, isWide, isNarrow} = useLayout();
-  const hidesSaveLabel = contentWidth / useTheme().totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
+  const {totalScale} = useTheme();
+  const hidesCopiedLabel = isNarrow || (isWide && totalScale > 1);
+  const hidesSaveLabel = contentWidth / totalScale < MIN_LABELED_WIDTH || (isWide && showsSave);
   return (
     <View style={styles.actions}>
       {isCopied ? (
@@ -34,7 +36,7 @@ export function ResultActions({canCopy, canSave, isCopied, copyImpression, start
             label={strings.copied}
             icon="check"
             variant="secondary"
-            isIconOnly={isNarrow}
+            isIconOnly={hidesCopiedLabel}
             onPress={copyImpression}
           />
           <PillButton label={strings.newCase} onPress={startCase} style={styles.flexFill} />

@@ -3,13 +3,23 @@ import {AppText, Caption} from '../../../components/AppText';
 import {SPACING} from '../../../theme/metrics';
 import {MAX_COMPACT_TEXT_SCALE, MAX_FIXED_TEXT_SCALE} from '../../../theme/typography';
 import {AnimatedBadge} from './AnimatedBadge';
-
-// A code with many modifiers has no space to wrap at, and stays whole only when it is not enlarged.
-const LONG_CODE_PATTERN = /\S{13}/;
+import {splitBeforeLongCode} from './cardLayout';
 
 /** The badge and title of a `describeResult` summary, with its label and risk line unless `isCompact`. */
-export function ResultSummary({badgeText, riskLevel, context, title, label, riskText, isDimmed, isCompact, children}) {
+export function ResultSummary({
+  badgeText,
+  riskLevel,
+  context,
+  title = '',
+  label,
+  riskText,
+  isDimmed,
+  isCompact,
+  children,
+}) {
   const maxScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_FIXED_TEXT_SCALE;
+  // A long code stays whole only when it is not enlarged.
+  const titleMaxScale = splitBeforeLongCode(title).length > 1 ? 1 : maxScale;
   return (
     <View style={styles.summary}>
       <View aria-hidden style={isDimmed && styles.dimmed}>
@@ -22,11 +32,7 @@ export function ResultSummary({badgeText, riskLevel, context, title, label, risk
           </Caption>
         )}
         <View aria-disabled={isDimmed} style={isDimmed && styles.dimmed}>
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="heading"
-            maxScale={LONG_CODE_PATTERN.test(title) ? 1 : maxScale}>
+          <AppText role="heading" aria-level={2} variant="heading" maxScale={titleMaxScale}>
             {title}
           </AppText>
           {!isCompact && <Caption maxScale={maxScale}>{label}</Caption>}

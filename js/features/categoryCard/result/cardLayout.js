@@ -13,6 +13,11 @@ const LINE_FILL_RATIO = 0.95;
 // The width of the chevron and the Copy button, with their gaps.
 const COMPACT_CONTROLS_WIDTH = 80;
 
+/** Splits `title` before a code with many modifiers, which has no space to wrap at and so starts its own line. */
+export function splitBeforeLongCode(title) {
+  return title.split(/ (?=\S{13})/);
+}
+
 function estimateLineCount(text, variant, width, scale) {
   return Math.ceil(estimateTextWidth(text, variant, scale) / Math.max(width * LINE_FILL_RATIO, 1));
 }
@@ -21,10 +26,11 @@ function estimateLineCount(text, variant, width, scale) {
 function estimateSummaryHeight({badgeText, context = '', title, label = '', riskText = ''}, width, scale) {
   const badgeWidth = Math.max(LARGE_BADGE_SIZE, estimateTextWidth(badgeText, 'title', scale) + 2 * SPACING.sm);
   const textWidth = width - badgeWidth - 2 * SPACING.md;
-  const estimateHeight = (text, variant) =>
-    estimateLineCount(text, variant, textWidth, scale) * getLineHeight(variant, scale);
-  const captionsHeight = [context, label, riskText].reduce((total, text) => total + estimateHeight(text, 'caption'), 0);
-  return Math.max(LARGE_BADGE_SIZE, estimateHeight(title, 'heading') + captionsHeight);
+  const estimateHeight = (texts, variant) =>
+    texts.reduce((total, text) => total + estimateLineCount(text, variant, textWidth, scale), 0) *
+    getLineHeight(variant, scale);
+  const titleHeight = estimateHeight(splitBeforeLongCode(title), 'heading');
+  return Math.max(LARGE_BADGE_SIZE, titleHeight + estimateHeight([context, label, riskText], 'caption'));
 }
 
 function estimateFullHeight({summary, prompt}, width, scale) {
