@@ -8,7 +8,7 @@ import {strings} from '../strings';
 import {ResultActions, useResultActions} from './ResultActions';
 import {ResultSummary} from './ResultSummary';
 
-/** The one-row result card: badge, code and Copy, then `children`. A prompt replaces the context line. */
+/** The one-row result card: badge, code and Copy, then `children`. A prompt replaces the context line and `onExpand`. */
 export function CompactResult({summary, prompt, onExpand, children}) {
   const {scrollToBlockingInput} = useCardActions();
   const actions = useResultActions();
@@ -16,11 +16,11 @@ export function CompactResult({summary, prompt, onExpand, children}) {
     <>
       <View style={styles.row}>
         <Touchable
-          aria-label={prompt ? `${summary.title}. ${prompt.title}` : strings.showResult(summary.title)}
-          onPress={summary.isDimmed ? scrollToBlockingInput : onExpand}
+          aria-label={prompt ? `${prompt.title}. ${summary.title}` : strings.showResult(summary.title)}
+          onPress={prompt ? scrollToBlockingInput : onExpand}
           style={styles.summary}>
           <ResultSummary {...summary} context={prompt?.title ?? summary.context} isCompact>
-            <Icon name="chevron-up" color="primary" />
+            <Icon name={prompt ? 'arrow-up' : 'chevron-up'} color="primary" />
           </ResultSummary>
         </Touchable>
         {!actions.isCopied && (
