@@ -28,7 +28,8 @@ export function describeWorksheet(worksheet, system) {
   const systemName = system?.name ?? strings.unknownSystem;
   const badgeText =
     system?.categories.find(category => category.categoryCode === categoryCode)?.badgeText ?? categoryCode;
-  const updatedAt = moment(worksheet.updatedAt);
+  // Moment's own ISO parser would take half of this function's time.
+  const updatedAt = moment(new Date(worksheet.updatedAt));
   const subtitleParts = [
     systemName,
     !categoryCode && strings.incomplete,
