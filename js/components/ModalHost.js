@@ -10,7 +10,6 @@ export function ModalHost({children}) {
   return (
     <SetModalCountContext value={setModalCount}>
       <Portal.Host>
-        {' '}
         <View
           collapsable={false}
           importantForAccessibility={modalCount > 0 ? 'no-hide-descendants' : 'auto'}
