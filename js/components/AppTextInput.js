@@ -1,12 +1,11 @@
 import {StyleSheet, TextInput} from 'react-native';
 import {MIN_TOUCH_SIZE, SPACING} from '../theme/metrics';
 import {useTheme} from '../theme/ThemeProvider';
-import {useTextStyle} from './AppText';
 
 /** An unframed text input that fills its row. */
 export function AppTextInput({variant = 'body', maxScale, ...inputProps}) {
-  const {palette} = useTheme();
-  const {textStyle, allowFontScaling} = useTextStyle({variant, maxScale, color: 'onSurface'});
+  const {palette, getTextStyle} = useTheme();
+  const {textStyle, allowFontScaling} = getTextStyle({variant, maxScale, color: 'onSurface'});
   // A `lineHeight` misaligns single-line input text on iOS.
   const {color, fontFamily, fontSize} = textStyle;
   return (

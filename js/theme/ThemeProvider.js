@@ -1,6 +1,7 @@
 import {createContext, useContext, useMemo} from 'react';
 import {StatusBar, StyleSheet, useColorScheme, useWindowDimensions} from 'react-native';
 import {PaperProvider} from 'react-native-paper';
+import {createTextStyleCache} from './createTextStyleCache';
 import {createPaperTheme} from './libraryThemes';
 import {DARK_PALETTE, LIGHT_PALETTE} from './palettes';
 import {MAX_TOTAL_SCALE} from './typography';
@@ -11,10 +12,10 @@ export function ThemeProvider({themeName, textScale, children}) {
   const systemScheme = useColorScheme();
   const {fontScale} = useWindowDimensions();
   const palette = (themeName === 'system' ? systemScheme : themeName) === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
-  const theme = useMemo(
-    () => ({palette, textScale, totalScale: Math.min(textScale * fontScale, MAX_TOTAL_SCALE)}),
-    [palette, textScale, fontScale],
-  );
+  const theme = useMemo(() => {
+    const totalScale = Math.min(textScale * fontScale, MAX_TOTAL_SCALE);
+    return {palette, totalScale, getTextStyle: createTextStyleCache({palette, textScale, totalScale})};
+  }, [palette, textScale, fontScale]);
   const paperTheme = useMemo(() => createPaperTheme(palette), [palette]);
   return (
     <ThemeContext value={theme}>
@@ -24,7 +25,7 @@ export function ThemeProvider({themeName, textScale, children}) {
   );
 }
 
-/** Returns `{palette, textScale, totalScale}`. `totalScale` includes the system font scale. */
+/** Returns `{palette, totalScale, getTextStyle}`. `totalScale` includes the system font scale. */
 export function useTheme() {
   return useContext(ThemeContext);
 }
