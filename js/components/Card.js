@@ -8,9 +8,9 @@ export function Card({style, ...viewProps}) {
   return <View style={[styles.card, style]} {...viewProps} />;
 }
 
-export function Divider() {
+export function Divider({style}) {
   const styles = useStyles();
-  return <View style={styles.divider} />;
+  return <View style={[styles.divider, style]} />;
 }
 
 /** A card of rows with a divider between them. */

@@ -19,25 +19,23 @@ function RowContent({worksheet, hasDivider, onOpen, onOpenMenu}) {
   const {isNarrow} = useLayout();
   const {title, subtitle, badgeText} = describeWorksheet(worksheet, useContent().systemsById.get(worksheet.systemId));
   return (
-    <View style={styles.surface}>
-      {hasDivider && <Divider />}
-      <View style={styles.row}>
-        <Touchable onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
-          <RiskBadge text={badgeText} riskLevel={worksheet.riskLevel} style={styles.badge} />
-          <View style={styles.texts}>
-            <AppText weight="semibold">{title}</AppText>
-            <Caption>{subtitle}</Caption>
-          </View>
-        </Touchable>
-        <IconButton
-          icon="dots-vertical"
-          size={20}
-          color="onSurfaceVariant"
-          label={strings.actionsFor(title)}
-          onPress={onOpenMenu}
-        />
-      </View>
-    </View>
+    <>
+      {hasDivider && <Divider style={styles.divider} />}
+      <Touchable onPress={onOpen} style={[styles.summary, isNarrow && styles.stackedSummary]}>
+        <RiskBadge text={badgeText} riskLevel={worksheet.riskLevel} style={styles.badge} />
+        <View style={styles.texts}>
+          <AppText weight="semibold">{title}</AppText>
+          <Caption>{subtitle}</Caption>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="dots-vertical"
+        size={20}
+        color="onSurfaceVariant"
+        label={strings.actionsFor(title)}
+        onPress={onOpenMenu}
+      />
+    </>
   );
 }
 
@@ -56,7 +54,7 @@ export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwi
     />
   );
   if (!isSwipeable) {
-    return <View style={containerStyle}>{content}</View>;
+    return <View style={[containerStyle, styles.row]}>{content}</View>;
   }
 
   function renderActions(progress, translation, swipeable) {
@@ -73,7 +71,8 @@ export const WorksheetRow = memo(function Row({worksheet, isFirst, isLast, isSwi
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
       onSwipeableWillClose={() => (isSwipedRef.current = false)}
-      containerStyle={containerStyle}>
+      containerStyle={containerStyle}
+      childrenContainerStyle={styles.row}>
       {content}
     </ReanimatedSwipeable>
   );
@@ -83,8 +82,14 @@ const useStyles = createStylesHook(palette => ({
   container: {overflow: 'hidden'},
   first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
   last: {borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card},
-  surface: {paddingHorizontal: SPACING.lg, backgroundColor: palette.surface},
-  row: {flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.md},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.xs,
+    backgroundColor: palette.surface,
+  },
+  divider: {position: 'absolute', top: 0, left: SPACING.lg, right: SPACING.lg},
   summary: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md},
   stackedSummary: {flexDirection: 'column', alignItems: 'flex-start', gap: SPACING.xs},
   badge: {minWidth: 56},

@@ -14,12 +14,12 @@ import {strings} from './strings';
 import {useWorksheetActions} from './useWorksheetActions';
 import {WorksheetMenu} from './WorksheetMenu';
 import {WorksheetRow} from './WorksheetRow';
-import {buildWorksheetRows} from './worksheetRows';
+import {getSectionPosition, sortNewestFirst} from './worksheetRows';
 
 export function WorksheetsScreen({navigation}) {
   const {worksheets} = useStorage();
   const {status, records} = useCollectionState(worksheets);
-  const rows = useMemo(() => buildWorksheetRows(records), [records]);
+  const sortedWorksheets = useMemo(() => sortNewestFirst(records), [records]);
   const {actions, overlay} = useWorksheetActions(navigation);
   const {menuWorksheet, renamedWorksheet} = overlay;
   // Gesture handlers cost more than the rest of a row, so they are attached after the first frame.
@@ -29,23 +29,26 @@ export function WorksheetsScreen({navigation}) {
     ready: <EmptyState icon="bookmark-outline" {...strings.empty} onAction={navigation.popToTop} />,
   };
 
-  const renderRow = ({item: {heading, worksheet, isFirst, isLast}}) =>
-    heading ? (
-      <SectionTitle style={styles.heading}>{heading}</SectionTitle>
-    ) : (
-      <WorksheetRow
-        worksheet={worksheet}
-        isFirst={isFirst}
-        isLast={isLast}
-        isSwipeable={isSwipeable}
-        actions={actions}
-      />
+  function renderRow({item: worksheet, index}) {
+    const {heading, isLast} = getSectionPosition(sortedWorksheets, index);
+    return (
+      <>
+        {heading && <SectionTitle style={styles.heading}>{heading}</SectionTitle>}
+        <WorksheetRow
+          worksheet={worksheet}
+          isFirst={Boolean(heading)}
+          isLast={isLast}
+          isSwipeable={isSwipeable}
+          actions={actions}
+        />
+      </>
     );
+  }
 
   return (
     <Screen header={<Header title={strings.title} onBack={navigation.goBack} />}>
       <FlatList
-        data={rows}
+        data={sortedWorksheets}
         renderItem={renderRow}
         windowSize={7}
         ListHeaderComponent={<CollectionBanner collection={worksheets} />}

@@ -1,25 +1,18 @@
 import moment from 'moment';
 import {strings} from './strings';
 
-function buildSectionRows(heading, worksheets) {
-  const rows = worksheets.map((worksheet, index) => ({
-    key: worksheet.id,
-    worksheet,
-    isFirst: index === 0,
-    isLast: index === worksheets.length - 1,
-  }));
-  return rows.length > 0 ? [{key: heading, heading}, ...rows] : [];
+/** Timestamps are UTC ISO strings, so they compare as text. */
+export function sortNewestFirst(worksheets) {
+  return [...worksheets].sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
 }
 
-/** Returns heading and worksheet rows, newest first. Timestamps are UTC ISO strings, so they sort as text. */
-export function buildWorksheetRows(worksheets) {
+/** Returns `{heading, isLast}` for the row at `index` of `sortedWorksheets`. Only a section's first row has a heading. */
+export function getSectionPosition(sortedWorksheets, index) {
   const startOfToday = moment().startOf('day').toISOString();
-  const newestFirst = [...worksheets].sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1));
-  const todayWorksheets = newestFirst.filter(worksheet => worksheet.updatedAt >= startOfToday);
-  return [
-    ...buildSectionRows(strings.today, todayWorksheets),
-    ...buildSectionRows(strings.earlier, newestFirst.slice(todayWorksheets.length)),
-  ];
+  const [previousHeading, heading, nextHeading] = [index - 1, index, index + 1]
+    .map(rowIndex => sortedWorksheets[rowIndex])
+    .map(worksheet => worksheet && (worksheet.updatedAt >= startOfToday ? strings.today : strings.earlier));
+  return {heading: heading === previousHeading ? undefined : heading, isLast: heading !== nextHeading};
 }
 
 /** Returns the texts of a row. They show the category as saved; `system` is undefined when it is no longer bundled. */
