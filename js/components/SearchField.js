@@ -10,7 +10,7 @@ import {strings} from './strings';
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({placeholder, query, onChangeQuery}) {
+export function SearchField({placeholder, query, onChangeQuery, onFocus}) {
   const styles = useStyles();
   const {isNarrow} = useLayout();
   return (
@@ -26,6 +26,7 @@ export function SearchField({placeholder, query, onChangeQuery}) {
         returnKeyType="search"
         value={query}
         onChangeText={onChangeQuery}
+        onFocus={onFocus}
       />
       {query !== '' && (
         <IconButton

@@ -81,6 +81,11 @@ function searchIndex(index, rawQuery, includesDetails) {
     .sort((first, second) => first.rank - second.rank || getTieRank(first) - getTieRank(second));
 }
 
+/** Builds the index of `systems` ahead of the first search, which otherwise builds it. */
+export function prepareSearchIndex(systems) {
+  systems.forEach(getIndex);
+}
+
 /**
  * Searches the names and synonyms of systems, categories, modifiers and terms, ignoring case, spaces and punctuation.
  * Returns `{system, entry, matchedName}` records, best first.

@@ -9,6 +9,7 @@ import {ScrollBody} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
 import {StaleEntitlementBanner} from '../../components/StaleEntitlementBanner';
 import {useContent} from '../../content/ContentProvider';
+import {prepareSearchIndex} from '../../content/search';
 import {ROUTES} from '../../navigation/routes';
 import {SPACING} from '../../theme/metrics';
 import {HomeLinks} from './HomeLinks';
@@ -42,7 +43,12 @@ export function HomeScreen({navigation}) {
         </AppText>
         <IconButton icon="cog-outline" label={strings.settings} onPress={() => navigation.navigate(ROUTES.settings)} />
       </View>
-      <SearchField placeholder={strings.searchPlaceholder} query={query} onChangeQuery={setQuery} />
+      <SearchField
+        placeholder={strings.searchPlaceholder}
+        query={query}
+        onChangeQuery={setQuery}
+        onFocus={() => prepareSearchIndex(systems)}
+      />
       <ScrollBody key={isSearching}>
         {isSearching ? (
           <SearchResults systems={systems} query={query} onOpen={openResult} onClear={() => setQuery('')} />
