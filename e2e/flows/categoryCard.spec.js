@@ -100,7 +100,7 @@ test('"Show full guidance" opens the whole next step', async ({page}) => {
 
 test('dragging a sheet down closes it', async ({page}) => {
   await enterCase(page, 'lungrads', SAMPLE_INPUTS.lungrads);
-  await tapButton(page, 'Why?');
+  await tapButton(page, /Why\?$/);
 
   await dragLocator(page.getByRole('dialog').getByText('Lung-RADS 3', {exact: true}), 0, 200);
 

@@ -13,7 +13,7 @@ export const cardScenarios = {
     await capture('empty');
     await enterInputs(page, 'lungrads', {...SAMPLE_INPUTS.lungrads, sizeMm: 7.4});
     await capture('complete');
-    await tapButton(page, /^Why\?|Show result$/);
+    await tapButton(page, /(Why\?|Show result)$/);
     await capture('why', {scrolls: true});
     await tapButton(page, 'Close');
     await tapButton(page, 'Copy impression');
@@ -48,7 +48,7 @@ export const cardScenarios = {
     await tapControl(page, 'tab', /^Nodule 2/);
     await tapButton(page, '18 mm (1.8 cm)');
     await capture('two-findings');
-    await tapButton(page, /^Why\?|Show result$/);
+    await tapButton(page, /(Why\?|Show result)$/);
     await tapButton(page, /Open in large type$/);
     await capture('dictation');
   },
@@ -59,7 +59,7 @@ export const cardScenarios = {
     await tapButton(page, 'Add lesion');
     await enterInputs(page, 'pirads', {zone: 'peripheral', dwiFinding: 'score2'});
     await capture('overall');
-    await tapButton(page, /^Why\?|Show result$/);
+    await tapButton(page, /(Why\?|Show result)$/);
     await capture('why');
     await tapButton(page, 'Close');
     await enterInputs(page, 'pirads', {hasInvasiveBehavior: true});

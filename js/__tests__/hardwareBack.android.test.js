@@ -16,7 +16,7 @@ async function pressBack() {
   await advanceTime();
 }
 
-test.each(['Why?', 'Save', 'About Mean diameter'])(
+test.each([/Why\?$/, 'Save', 'About Mean diameter'])(
   'Back closes what %j opened and stays on the card',
   async buttonName => {
     await launchCard('lungrads');
@@ -31,7 +31,7 @@ test.each(['Why?', 'Save', 'About Mean diameter'])(
 
 test('Back closes only the top of two sheets', async () => {
   await launchCard('lungrads');
-  await pressButton('Why?');
+  await pressButton(/Why\?$/);
   await pressButton(/Open in large type/);
 
   await pressBack();

@@ -16,12 +16,15 @@ function getTextVariant(size, text) {
 
 /**
  * A category code on its risk color, or an ellipsis without `text`. `size` is 'small', 'medium' or 'large'.
- * `Container` and `style` let a caller animate the fill.
+ * `background` is an element that replaces the fill.
  */
-export function RiskBadge({text, riskLevel, size = 'small', Container = View, style}) {
+export function RiskBadge({text, riskLevel, size = 'small', background, style, ...viewProps}) {
   const colors = useTheme().palette.risk[riskLevel ?? 'neutral'];
   return (
-    <Container style={[styles.badge, styles[size], {backgroundColor: colors.fill}, style]}>
+    <View
+      style={[styles.badge, styles[size], background ? styles.clipped : {backgroundColor: colors.fill}, style]}
+      {...viewProps}>
+      {background}
       {text ? (
         <AppText
           variant={getTextVariant(size, text)}
@@ -33,7 +36,7 @@ export function RiskBadge({text, riskLevel, size = 'small', Container = View, st
       ) : (
         <Icon name="dots-horizontal" color="onSurfaceVariant" />
       )}
-    </Container>
+    </View>
   );
 }
 
@@ -41,6 +44,7 @@ export const LARGE_BADGE_SIZE = 56;
 
 const styles = StyleSheet.create({
   badge: {alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.sm},
+  clipped: {overflow: 'hidden'},
   small: {minWidth: 44, minHeight: 32, borderRadius: 10},
   medium: {minWidth: 44, minHeight: 44, borderRadius: RADIUS.tile},
   large: {minWidth: LARGE_BADGE_SIZE, minHeight: LARGE_BADGE_SIZE, borderRadius: RADIUS.card},

@@ -35,7 +35,7 @@ export const strings = {
   supersededNextStep: noun => `Follow the next step of the higher-ranked ${noun.toLowerCase()}.`,
   pendingNextStep: noun => `Shown once every ${noun.toLowerCase()} is complete.`,
   showFullGuidance: 'Show full guidance',
-  showResult: title => `${title}. Show result`,
+  showResult: 'Show result',
   why: 'Why?',
   copyImpression: 'Copy impression',
   result: 'Result',

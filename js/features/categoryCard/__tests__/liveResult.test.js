@@ -18,7 +18,7 @@ test('shows the category in the render of the last input', async () => {
   expect(getResultCard().getByText('Lung-RADS 3')).toBeOnTheScreen();
 });
 
-test.each(['Probably benign', 'Malignancy risk 1–2%', /Low-dose CT in 6 months/])(
+test.each([/Probably benign/, /Malignancy risk 1–2%/, /Low-dose CT in 6 months/])(
   'shows %s with the category',
   async text => {
     await launchCard('lungrads');
@@ -26,6 +26,12 @@ test.each(['Probably benign', 'Malignancy risk 1–2%', /Low-dose CT in 6 months
     expect(getResultCard().getByText(text)).toBeOnTheScreen();
   },
 );
+
+test('gives a screen reader the category, label and risk as one control', async () => {
+  await launchCard('lungrads');
+
+  expect(getControl('button', 'Lung-RADS 3. Probably benign. Malignancy risk 1–2%. Why?')).toBeOnTheScreen();
+});
 
 describe('when an answer hides an input', () => {
   const partSolidInputs = {findingType: 'partSolid', noduleStatus: 'baseline', sizeMm: 12, solidComponentMm: 9};
@@ -119,14 +125,14 @@ describe('the Why sheet', () => {
   ])('shows %s', async (partName, text) => {
     await launchCard('lungrads');
 
-    await pressButton('Why?');
+    await pressButton(/Why\?$/);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   test('opens the impression in large type', async () => {
     await launchCard('lungrads');
-    await pressButton('Why?');
+    await pressButton(/Why\?$/);
 
     await pressButton(/Open in large type/);
 

@@ -1,6 +1,6 @@
 import {Keyboard} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {getControl, pressButton} from '../../../../jest/app';
+import {getControl, pressButton, pressControl} from '../../../../jest/app';
 import {getResultCard, launchCard} from '../../../../jest/categoryCard';
 
 const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
@@ -25,3 +25,14 @@ test('a tap on the result card closes the keyboard, which expands the card', asy
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });
+
+test.each(['Finding 1', 'Finding 2 is incomplete'])(
+  'with a second, unfinished finding, the result card shows "%s"',
+  async text => {
+    await pressButton('Add finding');
+
+    await pressControl('tab', /^Finding 1/);
+
+    expect(getResultCard().getByText(text)).toBeOnTheScreen();
+  },
+);

@@ -82,7 +82,7 @@ describe('with a higher second prostate lesion', () => {
   });
 
   test('the Why sheet names the lesion that it explains', async () => {
-    await pressButton('Why?');
+    await pressButton(/Why\?$/);
 
     expect(screen.getByText('Lesion 1 (PI-RADS 4) · Why this category')).toBeOnTheScreen();
   });

@@ -3,19 +3,17 @@ import {Card} from '../../../components/Card';
 import {ScrollBody} from '../../../components/ScrollBody';
 import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
-import {FullResult} from './FullResult';
 import {ImpressionPreview} from './ImpressionPreview';
-import {PromptRow} from './PromptRow';
+import {ResultContent} from './ResultContent';
 
 /** The result beside the form on a wide screen. */
 export function ResultPanel() {
-  const {system, draftResult, result} = useCardState();
+  const {system, draftResult} = useCardState();
   const {openDictation} = useCardActions();
   return (
     <ScrollBody style={styles.panel}>
       <Card role="region" aria-label={strings.result}>
-        {!result.summary && <PromptRow prompt={result.prompt} />}
-        <FullResult {...result} />
+        <ResultContent />
       </Card>
       <ImpressionPreview system={system} draftResult={draftResult} onPress={openDictation} />
     </ScrollBody>

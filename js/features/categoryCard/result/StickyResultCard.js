@@ -8,10 +8,7 @@ import {useLayout} from '../../../theme/useLayout';
 import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {CARD_GAP, CARD_TOP_PADDING, planCardLayout} from './cardLayout';
-import {CompactResult} from './CompactResult';
-import {FullResult} from './FullResult';
-import {NextStep} from './NextStep';
-import {PromptRow} from './PromptRow';
+import {ResultContent} from './ResultContent';
 
 function CardContent() {
   const result = useCardState(state => state.result);
@@ -19,22 +16,11 @@ function CardContent() {
   const layout = useLayout();
   const {totalScale} = useTheme();
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
-  const {summary, prompt} = result;
-  const plan = summary ? planCardLayout(result, layout, totalScale) : {};
-  const isCompact = isKeyboardOpen || plan.isCompact;
-  return (
-    <>
-      {!summary && <PromptRow prompt={prompt} isCompact={isCompact} />}
-      {summary && isCompact && (
-        <CompactResult {...result} onExpand={isKeyboardOpen ? Keyboard.dismiss : openWhySheet}>
-          {!isKeyboardOpen && !summary.isDimmed && (
-            <NextStep text={summary.nextStep} clampedLineCount={plan.clampedLineCount} onShowAll={openWhySheet} />
-          )}
-        </CompactResult>
-      )}
-      <FullResult summary={isCompact ? undefined : summary} prompt={prompt} clampedLineCount={plan.clampedLineCount} />
-    </>
-  );
+  if (isKeyboardOpen) {
+    return <ResultContent isCompact hidesNextStep onExpand={Keyboard.dismiss} />;
+  }
+  const plan = result.summary && planCardLayout(result, layout, totalScale);
+  return <ResultContent {...plan} onExpand={openWhySheet} />;
 }
 
 /** The content changes in the frame of the answer; the card's height then follows it. */

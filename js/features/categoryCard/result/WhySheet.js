@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AnswerRow} from '../../../components/AnswerRow';
 import {AppText} from '../../../components/AppText';
 import {BottomSheet} from '../../../components/BottomSheet';
@@ -17,10 +17,11 @@ import {useLayout} from '../../../theme/useLayout';
 import {useCardActions, useCardState} from '../draft/CardProvider';
 import {strings} from '../strings';
 import {describeChange} from './describeChange';
+import {describeSummaryContent} from './describeHeadline';
+import {HeadlineContent} from './HeadlineContent';
 import {ImpressionPreview} from './ImpressionPreview';
 import {NextStep} from './NextStep';
 import {ResultActions, useResultActions} from './ResultActions';
-import {ResultSummary} from './ResultSummary';
 
 function RowSection({title, rows}) {
   return (
@@ -56,7 +57,11 @@ export function WhySheet() {
   return (
     <BottomSheet
       label={strings.whyThisCategory}
-      header={<ResultSummary {...summary} isCompact={hasSmallHeader} />}
+      header={
+        <View accessible role="heading" aria-level={2} style={styles.header}>
+          <HeadlineContent {...describeSummaryContent(summary, hasSmallHeader)} isCompact={hasSmallHeader} />
+        </View>
+      }
       footer={
         <Footer>
           <ResultActions {...useResultActions()} showsSave />
@@ -92,5 +97,6 @@ export function WhySheet() {
 }
 
 const styles = StyleSheet.create({
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
   badge: {marginVertical: -SPACING.xs, marginLeft: 'auto'},
 });

@@ -23,26 +23,26 @@ function estimateLineCount(text, variant, width, scale) {
 }
 
 /** `width` is shared by the badge and the texts. */
-function estimateSummaryHeight({badgeText, context = '', title, label = '', riskText = ''}, width, scale) {
+function estimateHeadlineHeight({badgeText, context, title}, captions, width, scale) {
   const badgeWidth = Math.max(LARGE_BADGE_SIZE, estimateTextWidth(badgeText, 'title', scale) + 2 * SPACING.sm);
   const textWidth = width - badgeWidth - 2 * SPACING.md;
   const estimateHeight = (texts, variant) =>
     texts.reduce((total, text) => total + estimateLineCount(text, variant, textWidth, scale), 0) *
     getLineHeight(variant, scale);
   const titleHeight = estimateHeight(splitBeforeLongCode(title), 'heading');
-  return Math.max(LARGE_BADGE_SIZE, titleHeight + estimateHeight([context, label, riskText], 'caption'));
+  return Math.max(LARGE_BADGE_SIZE, titleHeight + estimateHeight([context, ...captions].filter(Boolean), 'caption'));
 }
 
 function estimateFullHeight({summary, prompt}, width, scale) {
   const promptHeight = prompt ? MIN_TOUCH_SIZE + CARD_GAP : 0;
-  return (
-    estimateSummaryHeight(summary, width - MIN_TOUCH_SIZE * scale, scale) + promptHeight + CARD_GAP + BUTTON_HEIGHT
-  );
+  const captions = [summary.label, summary.riskText];
+  const headlineHeight = estimateHeadlineHeight(summary, captions, width - MIN_TOUCH_SIZE * scale, scale);
+  return headlineHeight + promptHeight + CARD_GAP + BUTTON_HEIGHT;
 }
 
-function estimateCompactHeight({summary: {badgeText, context, title}, prompt}, width, scale) {
-  const summary = {badgeText, title, context: prompt?.title ?? context};
-  return estimateSummaryHeight(summary, width - COMPACT_CONTROLS_WIDTH, Math.min(scale, MAX_COMPACT_TEXT_SCALE));
+function estimateCompactHeight({summary, prompt}, width, scale) {
+  const compactScale = Math.min(scale, MAX_COMPACT_TEXT_SCALE);
+  return estimateHeadlineHeight(summary, [prompt?.title], width - COMPACT_CONTROLS_WIDTH, compactScale);
 }
 
 /**

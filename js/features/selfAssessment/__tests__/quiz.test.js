@@ -167,6 +167,6 @@ describe('a run of practice cases', () => {
 
     await pressButton('Open in Category Card');
 
-    expect(getResultCard().getByRole('heading')).toHaveTextContent(categoryName, {exact: false});
+    expect(getResultCard().getByRole('button', {name: /Why\?$/})).toHaveTextContent(categoryName, {exact: false});
   });
 });
