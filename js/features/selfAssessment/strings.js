@@ -9,6 +9,13 @@ export const strings = {
   ],
   inProgress: 'In progress',
   resume: 'Resume',
+  discard: 'Discard',
+  discardAttempt: (title, systemName) => `Discard progress in ${title}, ${systemName}`,
+  discardMessages: {
+    removed: 'Quiz progress discarded.',
+    removeFailed: 'Your progress could not be discarded.',
+    restoreFailed: 'Your progress could not be restored.',
+  },
   answeredCount: (answered, total) => `${answered} of ${total} answered`,
   questionPacks: 'Question packs',
   practiceCases: 'Practice cases',

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useSetSnackbar} from '../../components/SnackbarProvider';
-import {strings as sharedStrings} from '../../components/strings';
+import {useUndoableRemoval} from '../../components/useUndoableRemoval';
 import {useContent} from '../../content/ContentProvider';
 import {ROUTES} from '../../navigation/routes';
 import {useStorage} from '../../storage/StorageProvider';
@@ -8,31 +8,19 @@ import {strings} from './strings';
 
 /** Returns stable row `actions`, and the open `overlay`: `{menuWorksheet}`, `{renamedWorksheet}` or `{}`. */
 export function useWorksheetActions(navigation) {
-  const {worksheets} = useStorage();
+  const removeRecord = useUndoableRemoval(useStorage().worksheets);
   const {systemsById} = useContent();
   const setSnackbar = useSetSnackbar();
   const [overlay, setOverlay] = useState({});
 
   const actions = useMemo(() => {
-    const offerRetry = (message, onAction) => setSnackbar({message, actionLabel: sharedStrings.retry, onAction});
-
-    function restoreWorksheet(worksheet) {
-      worksheets
-        .saveRecord(worksheet)
-        .catch(() => offerRetry(strings.restoreFailed, () => restoreWorksheet(worksheet)));
-    }
-
     function deleteWorksheet(worksheet) {
       setOverlay({});
-      worksheets.removeRecord(worksheet.id).then(
-        () =>
-          setSnackbar({
-            message: strings.deleted(worksheet.label),
-            actionLabel: sharedStrings.undo,
-            onAction: () => restoreWorksheet(worksheet),
-          }),
-        () => offerRetry(strings.deleteFailed, () => deleteWorksheet(worksheet)),
-      );
+      removeRecord(worksheet, {
+        removed: strings.deleted(worksheet.label),
+        removeFailed: strings.deleteFailed,
+        restoreFailed: strings.restoreFailed,
+      });
     }
 
     function openWorksheet(worksheet) {
@@ -50,7 +38,7 @@ export function useWorksheetActions(navigation) {
       startRename: renamedWorksheet => setOverlay({renamedWorksheet}),
       closeOverlay: () => setOverlay({}),
     };
-  }, [navigation, setSnackbar, systemsById, worksheets]);
+  }, [navigation, removeRecord, setSnackbar, systemsById]);
 
   return {actions, overlay};
 }

@@ -86,6 +86,34 @@ test('resumes at the same question after a relaunch', async () => {
   expect(listShownQuestions()).toEqual([pack.questions[3]]);
 });
 
+describe('Discard on an attempt in progress', () => {
+  const partialAttempt = buildAttempt(pack, {id: 'partial', score: 2, answerCount: 3, ageDays: 0});
+
+  beforeEach(() => openSelfAssessment([completedAttempt, partialAttempt]));
+
+  test('removes only that attempt', async () => {
+    await pressButton(/^Discard/);
+
+    expect(await readAttempts()).toEqual([completedAttempt]);
+  });
+
+  test('can be undone', async () => {
+    await pressButton(/^Discard/);
+
+    await pressButton('Undo');
+
+    expect(await readAttempts()).toEqual([completedAttempt, partialAttempt]);
+  });
+
+  test('reports a failed removal', async () => {
+    mockStorageFailure('removeItem');
+
+    await pressButton(/^Discard/);
+
+    expect(screen.getByText('Your progress could not be discarded.')).toBeOnTheScreen();
+  });
+});
+
 test('a failed save can be retried', async () => {
   await startPack();
   mockStorageFailure('setItem');

@@ -1,14 +1,20 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {Card} from '../../../components/Card';
 import {SectionTitle} from '../../../components/SectionTitle';
+import {TextButton} from '../../../components/TextButton';
+import {useUndoableRemoval} from '../../../components/useUndoableRemoval';
 import {useContent} from '../../../content/ContentProvider';
+import {useStorage} from '../../../storage/StorageProvider';
+import {SPACING} from '../../../theme/metrics';
 import {getPackSystemName, getPackTitle} from '../packTitles';
 import {ProgressBar} from '../ProgressBar';
 import {strings} from '../strings';
 import {PackRow} from './PackRow';
 
-function ResumeCard({pack, attempt: {answers, questionIds}, onOpen}) {
+function ResumeCard({pack, attempt, onOpen}) {
+  const {answers, questionIds} = attempt;
+  const removeRecord = useUndoableRemoval(useStorage().attempts);
   const systemName = getPackSystemName(pack, useContent().systemsById);
   return (
     <Card style={styles.card}>
@@ -23,7 +29,18 @@ function ResumeCard({pack, attempt: {answers, questionIds}, onOpen}) {
         }
         onOpen={onOpen}
       />
-      <ProgressBar value={answers.length} max={questionIds.length} />
+      <View style={styles.footer}>
+        <View style={styles.progress}>
+          <ProgressBar value={answers.length} max={questionIds.length} />
+        </View>
+        <TextButton
+          label={strings.discard}
+          aria-label={strings.discardAttempt(getPackTitle(pack), systemName)}
+          variant="caption"
+          color="onSurfaceVariant"
+          onPress={() => removeRecord(attempt, strings.discardMessages)}
+        />
+      </View>
     </Card>
   );
 }
@@ -42,5 +59,7 @@ export function ResumeList({progressByPackId, onOpen}) {
 }
 
 const styles = StyleSheet.create({
-  card: {gap: 0, paddingTop: 2},
+  card: {gap: 0, paddingVertical: 2},
+  footer: {flexDirection: 'row', alignItems: 'center', gap: SPACING.lg},
+  progress: {flex: 1},
 });
