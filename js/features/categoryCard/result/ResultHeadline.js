@@ -48,14 +48,9 @@ function HeadlineShortcut({isCompact}) {
   }
   return (
     isCompact &&
+    canCopy &&
     !draft.isCopied && (
-      <PillButton
-        label={strings.copyImpression}
-        icon="content-copy"
-        isIconOnly
-        isDisabled={!canCopy}
-        onPress={copyImpression}
-      />
+      <PillButton label={strings.copyImpression} icon="content-copy" isIconOnly onPress={copyImpression} />
     )
   );
 }
