@@ -25,6 +25,9 @@ export const cardScenarios = {
     await capture('invalid');
     await enterInputs(page, 'lungrads', {isMeasuredByAxes: true, longAxisMm: 9, shortAxisMm: 7.2});
     await capture('axes');
+    await getControl(page, 'textbox', 'Long axis').fill('1.8');
+    await getControl(page, 'button', '18 mm (1.8 cm)').scrollIntoViewIfNeeded();
+    await capture('axis-unit-choice');
     await tapButton(page, 'Reset');
     await capture('reset');
   },

@@ -3,7 +3,8 @@ import {AppText} from './AppText';
 import {AppTextInput} from './AppTextInput';
 import {FieldFrame} from './FieldFrame';
 
-export function TextField({suffix, hasError, onFocus, onBlur, ...inputProps}) {
+/** A framed text input. `inputProps` go to `InputComponent`. */
+export function TextField({InputComponent = AppTextInput, suffix, hasError, onFocus, onBlur, ...inputProps}) {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus() {
@@ -18,7 +19,7 @@ export function TextField({suffix, hasError, onFocus, onBlur, ...inputProps}) {
 
   return (
     <FieldFrame isFocused={isFocused} hasError={hasError} isReadOnly={inputProps.readOnly}>
-      <AppTextInput onFocus={handleFocus} onBlur={handleBlur} {...inputProps} />
+      <InputComponent onFocus={handleFocus} onBlur={handleBlur} {...inputProps} />
       {suffix ? <AppText color="onSurfaceVariant">{suffix}</AppText> : null}
     </FieldFrame>
   );

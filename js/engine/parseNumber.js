@@ -54,7 +54,9 @@ export function parseNumber(input, text) {
   }
   const typedNumber = Number(numberText.replace(',', '.'));
   const value = input.isInteger ? typedNumber : roundToTenth(typedNumber);
-  const unitChoices = value < input.confirmBelowMm ? listUnitChoices(input, typedNumber) : [];
+  // A fraction in an integer input would be offered only as cm, though it may be in mm.
+  const needsUnitChoice = value < input.confirmBelowMm && (!input.isInteger || Number.isInteger(value));
+  const unitChoices = needsUnitChoice ? listUnitChoices(input, typedNumber) : [];
   if (unitChoices.length > 0) {
     return {unitChoices};
   }

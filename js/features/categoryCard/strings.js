@@ -22,6 +22,7 @@ export const strings = {
   changeAnswer: (label, answer) => `${label}: ${answer}. Change`,
   notSet: 'Not set',
   whichSize: 'Which size do you mean?',
+  whichSizeOf: label => `${label}: which size do you mean?`,
   centimeters: value => `(${value} cm)`,
 
   incomplete: 'Incomplete',

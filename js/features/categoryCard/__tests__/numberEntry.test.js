@@ -94,6 +94,16 @@ describe('a size that may be in centimeters', () => {
 
     expect(getResultCard().getByText(expectedNextStep)).toBeOnTheScreen();
   });
+
+  test.each([
+    ['lungrads', 1.8, '18 mm (1.8 cm)'],
+    ['crads', 3, '30 mm (3 cm)'],
+    ['bonerads', 6, '60 mm (6 cm)'],
+  ])('in %s, %d is also offered as %s', async (systemId, sizeMm, expectedChoice) => {
+    await launchCard(systemId, {...SAMPLE_INPUTS[systemId], sizeMm});
+
+    expect(getControl('button', expectedChoice)).toBeOnTheScreen();
+  });
 });
 
 describe('the mean diameter from two axes', () => {
@@ -105,8 +115,17 @@ describe('the mean diameter from two axes', () => {
     expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('8.1');
   });
 
-  test('does not return to the earlier mean when the axes are turned off with one invalid', async () => {
-    await typeText('Long axis', '19..5');
+  test('is the mean of two axes that were typed in cm, once both are confirmed', async () => {
+    await enterInputs('lungrads', {longAxisMm: 1.8, shortAxisMm: 1.4});
+
+    await pressButton('18 mm (1.8 cm)');
+    await pressButton('14 mm (1.4 cm)');
+
+    expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('16');
+  });
+
+  test.each(['19..5', '1.8'])('is not the earlier mean when the axes are turned off while one reads %j', async text => {
+    await typeText('Long axis', text);
 
     await pressControl('switch', 'From long and short axes');
 
@@ -117,7 +136,7 @@ describe('the mean diameter from two axes', () => {
     expect(screen.getByLabelText('Mean diameter')).toHaveProp('readOnly', true);
   });
 
-  test.each(['', '999'])('is empty while an axis reads %j', async text => {
+  test.each(['', '999', '1.8'])('is empty while an axis reads %j', async text => {
     await typeText('Short axis', text);
 
     expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('');

@@ -33,13 +33,17 @@ function setField(system, draft, inputId, value, edit) {
   });
 }
 
+function isRejectedEdit(edit) {
+  return Boolean(edit?.error || edit?.unitChoices);
+}
+
 /** Clears hidden values, and keeps only the edits that still need the user's correction. */
 export function endEdits(system, draft) {
   const editRecords = draft.exam.findingInputs.map((inputs, findingIndex) => {
     const isVisible = inputId => inputId in evaluateCategory(system, getFindingInputs(draft.exam, findingIndex)).values;
     return filterInputs(
       getFindingInputs(draft.edits, findingIndex),
-      (inputId, edit) => (edit?.error || edit?.unitChoices) && isVisible(inputId),
+      (inputId, edit) => isRejectedEdit(edit) && isVisible(inputId),
     );
   });
   return {...draft, exam: clearHiddenValues(system, draft.exam), edits: createExam(system, editRecords)};
@@ -49,11 +53,13 @@ export function submitAnswer(system, draft, inputId) {
   return {...endEdits(system, draft), scrollTarget: {answeredInputId: inputId}};
 }
 
-/** Drops the text typed into `parentInputId`, and its value when that comes from a child input with invalid text. */
+/** Drops the text typed into `parentInputId`, and its value when that comes from a child input with rejected text. */
 function resetParentField(system, draft, parentInputId) {
   const edits = getFindingInputs(draft.edits, draft.activeIndex);
-  const hasInvalidChild = system.inputs.some(input => input.parentInputId === parentInputId && edits[input.id]?.error);
-  const value = hasInvalidChild ? undefined : getFindingInputs(draft.exam, draft.activeIndex)[parentInputId];
+  const hasRejectedChild = system.inputs.some(
+    input => input.parentInputId === parentInputId && isRejectedEdit(edits[input.id]),
+  );
+  const value = hasRejectedChild ? undefined : getFindingInputs(draft.exam, draft.activeIndex)[parentInputId];
   return setField(system, draft, parentInputId, value);
 }
 
