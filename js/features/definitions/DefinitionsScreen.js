@@ -1,40 +1,22 @@
-import {useState} from 'react';
-import {FlatList, StyleSheet, View} from 'react-native';
-import {Banner} from '../../components/Banner';
-import {DefinitionCard} from '../../components/DefinitionCard';
+import {useDeferredValue, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {Header} from '../../components/Header';
-import {NoMatches} from '../../components/NoMatches';
 import {Screen} from '../../components/Screen';
-import {useScrollBodyProps} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
-import {SectionTitle} from '../../components/SectionTitle';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {useContent} from '../../content/ContentProvider';
 import {SPACING} from '../../theme/metrics';
-import {buildSearchRows, buildTabRows} from './buildRows';
-import {CategoryEntryCard} from './CategoryEntryCard';
-import {EditionScope} from './EditionScope';
+import {DefinitionList} from './DefinitionList';
 import {strings} from './strings';
-
-function renderRow({item: {heading, note, edition, entry}}) {
-  if (heading) {
-    return <SectionTitle>{heading}</SectionTitle>;
-  }
-  if (note) {
-    return <Banner detail={note} />;
-  }
-  if (edition) {
-    return <EditionScope edition={edition} />;
-  }
-  return entry.kind === 'term' ? <DefinitionCard definition={entry} /> : <CategoryEntryCard entry={entry} />;
-}
 
 /** Route params: `systemId`, and optionally the `editionId` to list first or a `query` to start with. */
 export function DefinitionsScreen({navigation, route: {params}}) {
   const system = useContent().systemsById.get(params.systemId);
   const [query, setQuery] = useState(params.query ?? '');
   const [tab, setTab] = useState('categories');
-  const isSearching = query.trim() !== '';
+  // The next keystroke can interrupt the render of the results.
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery.trim() !== '';
   const editionText = system.editions.length === 1 ? system.editions[0].shortName : system.scope;
   return (
     <Screen
@@ -47,13 +29,12 @@ export function DefinitionsScreen({navigation, route: {params}}) {
           <SegmentedControl label={strings.title} segments={strings.tabs} selectedValue={tab} onSelect={setTab} />
         </View>
       )}
-      <FlatList
-        // A new list starts at its top.
-        key={`${tab}:${query}`}
-        data={isSearching ? buildSearchRows(system, query) : buildTabRows(system, tab, params.editionId)}
-        renderItem={renderRow}
-        ListEmptyComponent={<NoMatches query={query} hint={strings.noMatchesHint} onClear={() => setQuery('')} />}
-        {...useScrollBodyProps()}
+      <DefinitionList
+        system={system}
+        editionId={params.editionId}
+        tab={tab}
+        query={deferredQuery}
+        onChangeQuery={setQuery}
       />
     </Screen>
   );

@@ -1,39 +1,23 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import appInfo from '../../../app.json';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/IconButton';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
-import {ScrollBody} from '../../components/ScrollBody';
 import {SearchField} from '../../components/SearchField';
-import {StaleEntitlementBanner} from '../../components/StaleEntitlementBanner';
 import {useContent} from '../../content/ContentProvider';
 import {prepareSearchIndex} from '../../content/search';
 import {ROUTES} from '../../navigation/routes';
 import {SPACING} from '../../theme/metrics';
-import {HomeLinks} from './HomeLinks';
-import {SearchResults} from './SearchResults';
+import {HomeBody} from './HomeBody';
 import {strings} from './strings';
-import {SystemGrid} from './SystemGrid';
 
 export function HomeScreen({navigation}) {
   const {systems} = useContent();
   const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
-
-  function openSystem(system) {
-    navigation.navigate(ROUTES.categoryCard, {systemId: system.id});
-  }
-
-  function openResult({system, entry}) {
-    if (entry.kind === 'system') {
-      openSystem(system);
-    } else {
-      navigation.navigate(ROUTES.definitions, {systemId: system.id, query: entry.title});
-    }
-  }
-
+  // The next keystroke can interrupt the render of the results.
+  const deferredQuery = useDeferredValue(query);
   return (
     <Screen>
       <View style={styles.header}>
@@ -49,17 +33,7 @@ export function HomeScreen({navigation}) {
         onChangeQuery={setQuery}
         onFocus={() => prepareSearchIndex(systems)}
       />
-      <ScrollBody key={isSearching}>
-        {isSearching ? (
-          <SearchResults systems={systems} query={query} onOpen={openResult} onClear={() => setQuery('')} />
-        ) : (
-          <>
-            <StaleEntitlementBanner />
-            <SystemGrid systems={systems} onOpen={openSystem} />
-            <HomeLinks navigation={navigation} />
-          </>
-        )}
-      </ScrollBody>
+      <HomeBody navigation={navigation} systems={systems} query={deferredQuery} onChangeQuery={setQuery} />
     </Screen>
   );
 }
