@@ -3,7 +3,7 @@ import {useSetSnackbar} from './SnackbarProvider';
 import {strings} from './strings';
 
 /**
- * Returns `removeRecord(record, {removed, removeFailed, restoreFailed})`, which removes `record` from `collection` and
+ * Returns `removeWithUndo(record, {removed, removeFailed, restoreFailed})`, which removes `record` from `collection` and
  * shows one of these messages with Undo or Retry.
  */
 export function useUndoableRemoval(collection) {

@@ -54,9 +54,12 @@ export function parseNumber(input, text) {
   }
   const typedNumber = Number(numberText.replace(',', '.'));
   const value = input.isInteger ? typedNumber : roundToTenth(typedNumber);
-  // A fraction in an integer input would be offered only as cm, though it may be in mm.
-  const needsUnitChoice = value < input.confirmBelowMm && (!input.isInteger || Number.isInteger(value));
-  const unitChoices = needsUnitChoice ? listUnitChoices(input, typedNumber) : [];
+  const hasAmbiguousUnit = value < input.confirmBelowMm;
+  // A fraction in an integer input could be offered only as cm, though it may be in mm.
+  if (hasAmbiguousUnit && input.isInteger && !Number.isInteger(value)) {
+    return {error: strings.notWholeMillimeters(value, roundToTenth(value * MM_PER_CM))};
+  }
+  const unitChoices = hasAmbiguousUnit ? listUnitChoices(input, typedNumber) : [];
   if (unitChoices.length > 0) {
     return {unitChoices};
   }

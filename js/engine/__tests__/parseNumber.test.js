@@ -67,8 +67,10 @@ test('offers only the centimeter reading of a size below min', () => {
   expect(parseNumber(thyroidSizeInput, '0.8')).toEqual({unitChoices: [{value: 8, typedUnit: 'cm'}]});
 });
 
-test('rejects a fraction below confirmBelowMm for an integer input', () => {
-  expect(parseNumber({...thyroidSizeInput, isInteger: true}, '4.5')).toEqual({error: 'Enter a whole number.'});
+test('gives the cm reading in the error for a fraction below confirmBelowMm in an integer input', () => {
+  expect(parseNumber({...thyroidSizeInput, isInteger: true}, '2.8')).toEqual({
+    error: 'Enter a whole number. 2.8 cm is 28 mm.',
+  });
 });
 
 test('accepts a size of exactly confirmBelowMm', () => {

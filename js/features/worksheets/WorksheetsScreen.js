@@ -14,7 +14,7 @@ import {strings} from './strings';
 import {useWorksheetActions} from './useWorksheetActions';
 import {WorksheetMenu} from './WorksheetMenu';
 import {WorksheetRow} from './WorksheetRow';
-import {getSectionPosition, sortNewestFirst} from './worksheetRows';
+import {describeSectionRow, sortNewestFirst} from './worksheetRows';
 
 export function WorksheetsScreen({navigation}) {
   const {worksheets} = useStorage();
@@ -30,7 +30,7 @@ export function WorksheetsScreen({navigation}) {
   };
 
   function renderRow({item: worksheet, index}) {
-    const {heading, isLast} = getSectionPosition(sortedWorksheets, index);
+    const {heading, isLast} = describeSectionRow(sortedWorksheets, index);
     return (
       <>
         {heading && <SectionTitle style={styles.heading}>{heading}</SectionTitle>}

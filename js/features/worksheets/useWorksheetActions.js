@@ -8,7 +8,7 @@ import {strings} from './strings';
 
 /** Returns stable row `actions`, and the open `overlay`: `{menuWorksheet}`, `{renamedWorksheet}` or `{}`. */
 export function useWorksheetActions(navigation) {
-  const removeRecord = useUndoableRemoval(useStorage().worksheets);
+  const removeWithUndo = useUndoableRemoval(useStorage().worksheets);
   const {systemsById} = useContent();
   const setSnackbar = useSetSnackbar();
   const [overlay, setOverlay] = useState({});
@@ -16,7 +16,7 @@ export function useWorksheetActions(navigation) {
   const actions = useMemo(() => {
     function deleteWorksheet(worksheet) {
       setOverlay({});
-      removeRecord(worksheet, {
+      removeWithUndo(worksheet, {
         removed: strings.deleted(worksheet.label),
         removeFailed: strings.deleteFailed,
         restoreFailed: strings.restoreFailed,
@@ -38,7 +38,7 @@ export function useWorksheetActions(navigation) {
       startRename: renamedWorksheet => setOverlay({renamedWorksheet}),
       closeOverlay: () => setOverlay({}),
     };
-  }, [navigation, removeRecord, setSnackbar, systemsById]);
+  }, [navigation, removeWithUndo, setSnackbar, systemsById]);
 
   return {actions, overlay};
 }

@@ -7,7 +7,7 @@ export function sortNewestFirst(worksheets) {
 }
 
 /** Returns `{heading, isLast}` for the row at `index` of `sortedWorksheets`. Only a section's first row has a heading. */
-export function getSectionPosition(sortedWorksheets, index) {
+export function describeSectionRow(sortedWorksheets, index) {
   const startOfToday = moment().startOf('day').toISOString();
   const [previousHeading, heading, nextHeading] = [index - 1, index, index + 1]
     .map(rowIndex => sortedWorksheets[rowIndex])

@@ -96,8 +96,8 @@ describe('a size that may be in centimeters', () => {
   });
 
   test.each([
-    ['lungrads', 1.8, '18 mm (1.8 cm)'],
-    ['crads', 3, '30 mm (3 cm)'],
+    ['lungrads', 3.2, '32 mm (3.2 cm)'],
+    ['crads', 5, '50 mm (5 cm)'],
     ['bonerads', 6, '60 mm (6 cm)'],
   ])('in %s, %d is also offered as %s', async (systemId, sizeMm, expectedChoice) => {
     await launchCard(systemId, {...SAMPLE_INPUTS[systemId], sizeMm});
@@ -130,6 +130,12 @@ describe('the mean diameter from two axes', () => {
     await pressControl('switch', 'From long and short axes');
 
     expect(screen.getByLabelText('Mean diameter')).toHaveDisplayValue('');
+  });
+
+  test('does not show the earlier mean in cm while an axis is invalid', async () => {
+    await typeText('Short axis', '999');
+
+    expect(screen.queryByText(/0\.81 cm/)).toBeNull();
   });
 
   test('is read-only', () => {

@@ -33,7 +33,7 @@ function setField(system, draft, inputId, value, edit) {
   });
 }
 
-function isRejectedEdit(edit) {
+export function isRejectedEdit(edit) {
   return Boolean(edit?.error || edit?.unitChoices);
 }
 

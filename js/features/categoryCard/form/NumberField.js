@@ -1,6 +1,7 @@
 import {AppTextInput} from '../../../components/AppTextInput';
 import {TextField} from '../../../components/TextField';
 import {useCardActions, useCardState} from '../draft/CardProvider';
+import {isRejectedEdit} from '../draft/draftTransitions';
 import {formatCentimeters} from './formatCentimeters';
 
 /** The rest of the field follows in a deferred render, but a controlled input needs its text at once. */
@@ -12,8 +13,8 @@ function NumberInput({inputId, isBlank, ...inputProps}) {
 export function NumberField({field: {input, value, edit, error, isComputed}, isBlank}) {
   const cardActions = useCardActions();
   // A child input has half a row, which is too narrow for both units.
-  const showsCentimeters =
-    input.confirmBelowMm !== undefined && !input.parentInputId && value !== undefined && !edit?.error;
+  const hasTwoUnits = input.confirmBelowMm !== undefined && !input.parentInputId;
+  const showsCentimeters = hasTwoUnits && value !== undefined && !isRejectedEdit(edit) && !isBlank;
   return (
     <TextField
       InputComponent={NumberInput}

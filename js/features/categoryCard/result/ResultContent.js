@@ -7,7 +7,7 @@ import {PromptStrip} from './PromptStrip';
 import {ResultActions, useResultActions} from './ResultActions';
 import {ResultHeadline} from './ResultHeadline';
 
-/** The buttons are below the screen's edge until the card has grown, so they mount after the category has painted. */
+/** Reserves the buttons' height, and mounts them after the category has painted. */
 const DeferredActions = memo(function Actions() {
   const actionProps = useResultActions();
   const isMounted = useDeferredValue(true, false);

@@ -105,6 +105,14 @@ describe('Discard on an attempt in progress', () => {
     expect(await readAttempts()).toEqual([completedAttempt, partialAttempt]);
   });
 
+  test('cannot be undone from a new quiz', async () => {
+    await pressButton(/^Discard/);
+
+    await pressButton(pack.title);
+
+    expect(screen.queryByRole('button', {name: 'Undo'})).toBeNull();
+  });
+
   test('reports a failed removal', async () => {
     mockStorageFailure('removeItem');
 

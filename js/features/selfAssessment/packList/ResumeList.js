@@ -14,7 +14,7 @@ import {PackRow} from './PackRow';
 
 function ResumeCard({pack, attempt, onOpen}) {
   const {answers, questionIds} = attempt;
-  const removeRecord = useUndoableRemoval(useStorage().attempts);
+  const removeWithUndo = useUndoableRemoval(useStorage().attempts);
   const systemName = getPackSystemName(pack, useContent().systemsById);
   return (
     <Card style={styles.card}>
@@ -38,7 +38,7 @@ function ResumeCard({pack, attempt, onOpen}) {
           aria-label={strings.discardAttempt(getPackTitle(pack), systemName)}
           variant="caption"
           color="onSurfaceVariant"
-          onPress={() => removeRecord(attempt, strings.discardMessages)}
+          onPress={() => removeWithUndo(attempt, strings.discardMessages)}
         />
       </View>
     </Card>

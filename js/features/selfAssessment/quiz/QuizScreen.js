@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {LoadingScreen} from '../../../components/LoadingScreen';
+import {useSetSnackbar} from '../../../components/SnackbarProvider';
 import {useContent} from '../../../content/ContentProvider';
 import {useStorage} from '../../../storage/StorageProvider';
 import {getPackTitle} from '../packTitles';
@@ -11,6 +12,10 @@ function PackQuiz({navigation, pack, resumableAttempt}) {
   const {attempts} = useStorage();
   const [unsavedAttempt, setUnsavedAttempt] = useState();
   const [attempt] = useState(() => resumableAttempt ?? createAttempt(pack));
+  const setSnackbar = useSetSnackbar();
+
+  // Clears the Undo of a discarded attempt, which cannot restore into this quiz.
+  useEffect(() => setSnackbar(null), [setSnackbar]);
 
   function saveAnswers(answers) {
     const answeredAttempt = setAttemptAnswers(attempt, answers);
