@@ -1,6 +1,6 @@
 import {Keyboard} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {getControl, pressButton, pressControl} from '../../../../jest/app';
+import {getControl, pressButton, pressControl, typeText} from '../../../../jest/app';
 import {getResultCard, launchCard} from '../../../../jest/categoryCard';
 
 const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
@@ -16,6 +16,12 @@ test('the result card omits the next step', () => {
 
 test('the result card still offers Copy', () => {
   expect(getControl('button', 'Copy impression')).toBeEnabled();
+});
+
+test('the result card disables Copy while a field is invalid', async () => {
+  await typeText('Mean diameter', '999');
+
+  expect(getControl('button', 'Copy impression')).toBeDisabled();
 });
 
 test('a tap on the result card closes the keyboard, which expands the card', async () => {

@@ -37,7 +37,7 @@ function HeadlineButton({isCompact, onExpand}) {
 function HeadlineShortcut({isCompact}) {
   const {result, draft, canCopy, canSave} = useCardState();
   const {copyImpression, openSaveDialog} = useCardActions();
-  const {isNarrow} = useLayout();
+  const {isNarrow, isShort} = useLayout();
   if (!result.summary) {
     return (
       canSave &&
@@ -46,11 +46,18 @@ function HeadlineShortcut({isCompact}) {
       )
     );
   }
+  // On a short screen a prompt needs the width of the disabled button, or it wraps past the card's height limit.
   return (
     isCompact &&
-    canCopy &&
+    (canCopy || !isShort) &&
     !draft.isCopied && (
-      <PillButton label={strings.copyImpression} icon="content-copy" isIconOnly onPress={copyImpression} />
+      <PillButton
+        label={strings.copyImpression}
+        icon="content-copy"
+        isIconOnly
+        isDisabled={!canCopy}
+        onPress={copyImpression}
+      />
     )
   );
 }

@@ -10,7 +10,8 @@ const MAX_SCREEN_HEIGHT_RATIO = 1 / 3;
 const MAX_NEXT_STEP_LINE_COUNT = 3;
 // The fraction of a line that wrapped text fills.
 const LINE_FILL_RATIO = 0.95;
-const HEADLINE_ICON_WIDTH = 24;
+// The width of the chevron and the Copy button, with their gaps.
+const COMPACT_CONTROLS_WIDTH = 80;
 
 /** Splits `title` before a code with many modifiers, which has no space to wrap at and so starts its own line. */
 export function splitBeforeLongCode(title) {
@@ -40,9 +41,8 @@ function estimateFullHeight({summary, prompt}, width, scale) {
 }
 
 function estimateCompactHeight({summary, prompt}, width, scale) {
-  const copyButtonWidth = prompt ? 0 : BUTTON_HEIGHT + SPACING.sm;
   const compactScale = Math.min(scale, MAX_COMPACT_TEXT_SCALE);
-  return estimateHeadlineHeight(summary, [prompt?.title], width - HEADLINE_ICON_WIDTH - copyButtonWidth, compactScale);
+  return estimateHeadlineHeight(summary, [prompt?.title], width - COMPACT_CONTROLS_WIDTH, compactScale);
 }
 
 /**
