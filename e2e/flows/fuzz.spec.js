@@ -67,7 +67,7 @@ async function performAction(page, {kind, controlIndex, text}) {
     await page.keyboard.press('Backspace');
     await page.keyboard.type(text);
   }
-  if (!name.startsWith('Delete')) {
+  if (!/^(Delete|Discard progress)/.test(name)) {
     return 0;
   }
   await page.waitForTimeout(500);
