@@ -8,7 +8,7 @@ beforeEach(async () => {
 });
 
 test('the result card is compact', () => {
-  expect(getControl('button', 'Lung-RADS 3. Show result')).toBeOnTheScreen();
+  expect(getControl('button', '3. Lung-RADS 3. Show result')).toBeOnTheScreen();
 });
 
 test('the compact result card shows the next step', () => {

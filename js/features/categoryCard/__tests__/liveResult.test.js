@@ -30,7 +30,7 @@ test.each([/Probably benign/, /Malignancy risk 1–2%/, /Low-dose CT in 6 months
 test('gives a screen reader the category, label and risk as one control', async () => {
   await launchCard('lungrads');
 
-  expect(getControl('button', 'Lung-RADS 3. Probably benign. Malignancy risk 1–2%. Why?')).toBeOnTheScreen();
+  expect(getControl('button', '3. Lung-RADS 3. Probably benign. Malignancy risk 1–2%. Why?')).toBeOnTheScreen();
 });
 
 describe('when an answer hides an input', () => {

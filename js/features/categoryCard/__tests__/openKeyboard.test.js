@@ -27,7 +27,7 @@ test('the result card disables Copy while a field is invalid', async () => {
 test('a tap on the result card closes the keyboard, which expands the card', async () => {
   dismissKeyboard.mockClear();
 
-  await pressButton('Lung-RADS 3. Show result');
+  await pressButton('3. Lung-RADS 3. Show result');
 
   expect(dismissKeyboard).toHaveBeenCalled();
 });

@@ -21,6 +21,13 @@ function describePromptHeadline(prompt) {
   };
 }
 
+/** Voice control finds a button by its visible text, so `accessibleName` holds all of it in order. */
+function describeCategoryHeadline(content, action, actionLabel) {
+  const {badgeText, context, title, caption = '', notice} = content;
+  const accessibleName = joinLabelParts([badgeText, context, title, ...caption.split('\n'), notice, actionLabel]);
+  return {content, action, accessibleName};
+}
+
 /**
  * Returns `{content, action, accessibleName}` for the first row of the result card. `action` is what a press does:
  * 'scrollToInput', 'expand' or 'explain'. It is undefined for a dimmed category with the prompt below it.
@@ -29,19 +36,14 @@ export function describeHeadline({summary, prompt}, isCompact) {
   if (!summary) {
     return describePromptHeadline(prompt);
   }
-  const {context, title, label, riskText, isDimmed} = summary;
   const content = describeSummaryContent(summary, isCompact);
   if (isCompact && prompt) {
-    return {
-      content: {...content, notice: prompt.title, isError: prompt.isError},
-      action: 'scrollToInput',
-      accessibleName: joinLabelParts([context, title, prompt.title]),
-    };
+    return describeCategoryHeadline({...content, notice: prompt.title, isError: prompt.isError}, 'scrollToInput');
   }
   if (isCompact) {
-    return {content, action: 'expand', accessibleName: joinLabelParts([context, title, strings.showResult])};
+    return describeCategoryHeadline(content, 'expand', strings.showResult);
   }
-  return isDimmed
-    ? {content, accessibleName: joinLabelParts([context, title])}
-    : {content, action: 'explain', accessibleName: joinLabelParts([context, title, label, riskText, strings.why])};
+  return summary.isDimmed
+    ? describeCategoryHeadline(content)
+    : describeCategoryHeadline(content, 'explain', strings.why);
 }
