@@ -18,7 +18,7 @@ test('shows the category in the render of the last input', async () => {
   expect(getResultCard().getByText('Lung-RADS 3')).toBeOnTheScreen();
 });
 
-test.each([/Probably benign/, /Malignancy risk 1–2%/, /Low-dose CT in 6 months/])(
+test.each(['Probably benign Malignancy risk 1–2%', /Low-dose CT in 6 months/])(
   'shows %s with the category',
   async text => {
     await launchCard('lungrads');

@@ -24,6 +24,20 @@ test('lists the newest worksheet first', async () => {
   expect(screen.getAllByText(/^Test/).map(title => title.props.children)).toEqual(['Test 1', 'Test 0']);
 });
 
+test('starts each section with one heading', async () => {
+  const worksheets = [
+    worksheet.updatedAt,
+    worksheet.updatedAt,
+    '2026-06-15T12:00:00.000Z',
+    '2026-06-14T12:00:00.000Z',
+  ].map((updatedAt, index) => ({...worksheet, id: String(index), updatedAt}));
+
+  await openList({worksheets});
+
+  const texts = screen.getAllByText(/^(Today|Earlier|Test 1)$/).map(text => text.props.children);
+  expect(texts).toEqual(['Today', 'Test 1', 'Test 1', 'Earlier', 'Test 1', 'Test 1']);
+});
+
 test('shows the empty state after the last worksheet is deleted', async () => {
   await openList();
 
