@@ -83,8 +83,8 @@ export function typeNumber(system, draft, inputId, text) {
   const edit = getFindingInputs(draft.edits, draft.activeIndex)[inputId];
   const fallbackValue = getFallbackValue(edit, getFindingInputs(draft.exam, draft.activeIndex)[inputId], text);
   const {value, error, unitChoices} = parseNumber(system.inputsById.get(inputId), text);
-  const acceptedValue = error || unitChoices ? fallbackValue : value;
-  return setField(system, draft, inputId, acceptedValue, {text, fallbackValue, error, unitChoices});
+  const nextEdit = {text, fallbackValue, error, unitChoices};
+  return setField(system, draft, inputId, isRejectedEdit(nextEdit) ? fallbackValue : value, nextEdit);
 }
 
 function changeFindings(draft, changeList, activeIndex) {

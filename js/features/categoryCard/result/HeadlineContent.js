@@ -5,7 +5,17 @@ import {AnimatedBadge} from './AnimatedBadge';
 import {splitBeforeLongCode} from './cardLayout';
 
 /** The badge and texts of a headline, as children of a row. Without `badgeText`, `title` is a prompt. */
-export function HeadlineContent({badgeText, riskLevel, context, title, caption, notice, isDimmed, isError, isCompact}) {
+export function HeadlineContent({
+  badgeText,
+  riskLevel,
+  context,
+  title,
+  captionLines,
+  notice,
+  isDimmed,
+  isError,
+  isCompact,
+}) {
   const maxScale = isCompact || !badgeText ? MAX_COMPACT_TEXT_SCALE : MAX_FIXED_TEXT_SCALE;
   // A long code stays whole only when it is not enlarged.
   const titleMaxScale = badgeText && splitBeforeLongCode(title).length > 1 ? 1 : maxScale;
@@ -23,9 +33,9 @@ export function HeadlineContent({badgeText, riskLevel, context, title, caption, 
         <AppText maxScale={titleMaxScale} {...titleProps} {...dimmedProps}>
           {title}
         </AppText>
-        {caption && (
+        {captionLines.length > 0 && (
           <Caption maxScale={maxScale} {...dimmedProps}>
-            {caption}
+            {captionLines.join('\n')}
           </Caption>
         )}
         {notice && (

@@ -9,13 +9,13 @@ export function formatPromptLabel({title, detail}) {
 
 /** Returns the props of HeadlineContent for a `describeResult` summary. */
 export function describeSummaryContent({badgeText, riskLevel, context, title, label, riskText, isDimmed}, isCompact) {
-  return {badgeText, riskLevel, context, title, isDimmed, caption: isCompact ? undefined : `${label}\n${riskText}`};
+  return {badgeText, riskLevel, context, title, isDimmed, captionLines: isCompact ? [] : [label, riskText]};
 }
 
 function describePromptHeadline(prompt) {
   const {title, detail, isError} = prompt;
   return {
-    content: {title, caption: isError ? undefined : detail, isError},
+    content: {title, captionLines: isError ? [] : [detail], isError},
     action: 'scrollToInput',
     accessibleName: formatPromptLabel(prompt),
   };
@@ -23,8 +23,8 @@ function describePromptHeadline(prompt) {
 
 /** Voice control finds a button by its visible text, so `accessibleName` holds all of it in order. */
 function describeCategoryHeadline(content, action, actionLabel) {
-  const {badgeText, context, title, caption = '', notice} = content;
-  const accessibleName = joinLabelParts([badgeText, context, title, ...caption.split('\n'), notice, actionLabel]);
+  const {badgeText, context, title, captionLines, notice} = content;
+  const accessibleName = joinLabelParts([badgeText, context, title, ...captionLines, notice, actionLabel]);
   return {content, action, accessibleName};
 }
 
